@@ -1,0 +1,45 @@
+# Packages that the API, the workers and the FTP server need in production.
+channels:
+  - conda-forge
+dependencies:
+  - python=3.13
+  - aiosmtplib
+  - alembic
+  - authlib
+  - babel
+  # passlib 1.7.4 fails with bcrypt 5.
+  - bcrypt=4.3
+  - boto3
+  - cachetools
+  - celery
+  - cryptography
+  - email-validator
+  - fastapi
+  - google-auth
+  - httptools
+  - httpx
+  - itsdangerous
+  - jinja2
+  - limits
+  - numpy
+  - onnx
+  - onnxruntime=*=*cpu
+  - passlib=1.7.4
+  - pillow
+  - pillow-heif
+  - prometheus_client
+  - psycopg
+  - pydantic-settings
+  - pyftpdlib=1.5.10
+  - pyopenssl
+  - python-jose
+  - python-multipart
+  - redis-py<6.5
+  - segno
+  - sqlalchemy
+  - structlog
+  - typer
+  - uvicorn
+  - uvloop
+  - websockets
+  - zipstream-new
