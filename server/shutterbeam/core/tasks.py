@@ -1,0 +1,62 @@
+"""The Celery application, and how packages enqueue and schedule its tasks."""
+
+import logging
+from collections.abc import Callable
+from uuid import UUID
+
+from celery import Celery
+from kombu.exceptions import OperationalError
+
+from shutterbeam.core.redis_client import REDIS_TIMEOUT_SECONDS
+from shutterbeam.core.settings import get_settings
+
+logger = logging.getLogger(__name__)
+
+LIVE_QUEUE = "live"
+# A separate low-priority worker consumes this queue, so its tasks never delay a live photo.
+BULK_QUEUE = "bulk"
+
+celery_app = Celery("shutterbeam")
+celery_app.add_defaults(
+    lambda: {
+        "broker_url": get_settings().redis_url,
+        "broker_connection_max_retries": None,
+        "broker_connection_retry_on_startup": True,
+        "broker_transport_options": {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+        "task_default_queue": LIVE_QUEUE,
+        "task_ignore_result": True,
+        "task_publish_retry_policy": {"max_retries": 1},
+        "worker_enable_remote_control": False,
+        "worker_prefetch_multiplier": 1,
+    }
+)
+
+
+def define_task[Function: Callable[..., None]](
+    name: str, *, every_seconds: float | None = None, queue: str = LIVE_QUEUE
+) -> Callable[[Function], Function]:
+    """Register a function as the task `name`. With `every_seconds`, beat enqueues it on `queue`."""
+
+    def register_function(function: Function) -> Function:
+        celery_app.task(name=name)(function)
+        if every_seconds is not None:
+            signature = celery_app.signature(name, queue=queue, expires=every_seconds)
+            celery_app.add_periodic_task(every_seconds, signature, name=name)
+        return function
+
+    return register_function
+
+
+def enqueue_task(
+    name: str, *arguments: object, queue: str = LIVE_QUEUE, delay_seconds: float | None = None
+) -> None:
+    """Enqueue the task `name` after a commit. UUID arguments arrive as strings.
+
+    A broker outage does not fail the caller: the database records unfinished work, and
+    scheduled tasks enqueue it again.
+    """
+    json_arguments = [str(value) if isinstance(value, UUID) else value for value in arguments]
+    try:
+        celery_app.send_task(name, json_arguments, queue=queue, countdown=delay_seconds)
+    except OperationalError:
+        logger.warning("Could not enqueue task=%s", name)
