@@ -9,7 +9,7 @@ from shutterbeam.imaging.errors import (
     UnsupportedFormatError,
 )
 from shutterbeam.imaging.formats import MAX_PIXEL_COUNT
-from shutterbeam.imaging.grade import FILTER_NAMES, Adjustments, FilterName, Grade
+from shutterbeam.imaging.grade import FILTER_NAMES, Adjustments, FilterName, FilterStrength, Grade
 from shutterbeam.imaging.inspection import ImageInfo, inspect_image
 from shutterbeam.imaging.planes import SourcePlanes, decode_planes
 from shutterbeam.imaging.rendering import (
@@ -28,6 +28,7 @@ __all__ = [
     "ColorSpace",
     "CorruptImageError",
     "FilterName",
+    "FilterStrength",
     "Grade",
     "ImageError",
     "ImageInfo",
