@@ -1,0 +1,32 @@
+const path = require('node:path');
+
+const esbuild = require('esbuild');
+
+const rootDirectory = path.resolve(__dirname, '..');
+
+/**
+ * Bundles each script and style sheet in guests/web/pages, with the npm
+ * libraries, icons and font that it imports, into `outputDirectory`.
+ */
+const buildGuestPages = outputDirectory =>
+  esbuild.buildSync({
+    absWorkingDir: path.join(
+      rootDirectory,
+      'server/shutterbeam/guests/web/pages',
+    ),
+    entryPoints: ['./*.js', './*.css'],
+    outdir: outputDirectory,
+    bundle: true,
+    splitting: true,
+    minify: true,
+    format: 'esm',
+    // Safari 15.4 and Firefox 98 are the first versions with <dialog>.
+    target: ['chrome102', 'firefox98', 'safari15.4'],
+    // The package's export map does not list its SVG files.
+    alias: {icons: path.join(rootDirectory, 'node_modules/ionicons/dist/svg')},
+    loader: {'.svg': 'dataurl', '.woff2': 'file'},
+    // base.html preloads the font by name.
+    assetNames: '[name]',
+  });
+
+module.exports = {buildGuestPages};

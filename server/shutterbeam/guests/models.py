@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shutterbeam.core.database import Record
+
+
+class GuestVisit(Record):
+    """A browser that opened the event's gallery. `visitor_id` is its random cookie."""
+
+    __tablename__ = "guest_visits"
+    __table_args__ = (UniqueConstraint("event_id", "visitor_id"),)
+
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"))
+    visitor_id: Mapped[UUID]
+
+
+class RemovalRequest(Record):
+    """A guest's request that the photographer hide a photo."""
+
+    __tablename__ = "removal_requests"
+    __table_args__ = (UniqueConstraint("photo_id", "visitor_id"),)
+
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), index=True)
+    photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"))
+    visitor_id: Mapped[UUID]
+    reason: Mapped[str]
