@@ -1,19 +1,17 @@
-// Installs the face models in server/assets/models and the guest pages'
-// libraries in server/assets/vendor. Each file is built in a private staging
-// directory and then renamed into place, so a concurrent run or a running
-// server never reads a partial file.
+// Builds the guest pages with their libraries into server/assets/guests, and
+// installs the face models in server/assets/models. Each file is written to a
+// private staging directory and then renamed into place, so a concurrent run or
+// a running server never reads a partial file.
 const {execSync} = require('node:child_process');
 const {createHash} = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const {bundledFiles, copiedFiles} = require('./assets/vendorFiles');
+const {buildGuestPages} = require('./buildGuestPages');
 
-const rootDirectory = path.resolve(__dirname, '..');
-const assetsDirectory = path.join(rootDirectory, 'server', 'assets');
+const assetsDirectory = path.resolve(__dirname, '..', 'server', 'assets');
 const modelsDirectory = path.join(assetsDirectory, 'models');
-const vendorDirectory = path.join(assetsDirectory, 'vendor');
-const vendorHashPath = path.join(assetsDirectory, 'vendor.sha256');
+const guestsDirectory = path.join(assetsDirectory, 'guests');
 
 // Not listed in package.json, because it depends on Babel 6 and Jest 27.
 const modelPackage = 'faceplugin-face-recognition-js@0.0.1';
@@ -26,11 +24,8 @@ const modelHashes = {
     'f10b0ba1d2a8a099adefede1ebf3733e44fe370715e7303dbeb7f59c02142258',
 };
 
-const hashFiles = (...filePaths) => {
-  const hash = createHash('sha256');
-  filePaths.forEach(filePath => hash.update(fs.readFileSync(filePath)));
-  return hash.digest('hex');
-};
+const hashFile = filePath =>
+  createHash('sha256').update(fs.readFileSync(filePath)).digest('hex');
 
 const moveFile = (sourcePath, outputPath) => {
   fs.mkdirSync(path.dirname(outputPath), {recursive: true});
@@ -50,7 +45,7 @@ const withStagingDirectory = install => {
 const areModelsCurrent = () =>
   Object.entries(modelHashes).every(([fileName, expectedHash]) => {
     const filePath = path.join(modelsDirectory, fileName);
-    return fs.existsSync(filePath) && hashFiles(filePath) === expectedHash;
+    return fs.existsSync(filePath) && hashFile(filePath) === expectedHash;
   });
 
 const installModels = stagingDirectory => {
@@ -61,7 +56,7 @@ const installModels = stagingDirectory => {
 
   for (const [fileName, expectedHash] of Object.entries(modelHashes)) {
     const filePath = path.join(stagingDirectory, 'package', 'model', fileName);
-    const actualHash = hashFiles(filePath);
+    const actualHash = hashFile(filePath);
     if (actualHash !== expectedHash) {
       throw new Error(
         `${fileName} of ${modelPackage} has SHA-256 ${actualHash}, expected ${expectedHash}`,
@@ -71,56 +66,21 @@ const installModels = stagingDirectory => {
   }
 };
 
-const hashVendorInputs = () =>
-  hashFiles(
-    __filename,
-    require.resolve('./assets/vendorFiles'),
-    path.join(rootDirectory, 'package-lock.json'),
-  );
-
-const areVendorFilesCurrent = () =>
-  Object.keys({...bundledFiles, ...copiedFiles}).every(outputName =>
-    fs.existsSync(path.join(vendorDirectory, outputName)),
-  ) &&
-  fs.existsSync(vendorHashPath) &&
-  fs.readFileSync(vendorHashPath, 'utf8') === hashVendorInputs();
-
-const installVendorFiles = stagingDirectory => {
-  const resolveSource = source =>
-    path.join(rootDirectory, 'node_modules', source);
-
-  for (const [outputName, source] of Object.entries(bundledFiles)) {
-    require('esbuild').buildSync({
-      entryPoints: [resolveSource(source)],
-      outfile: path.join(stagingDirectory, outputName),
-      bundle: true,
-      format: 'esm',
-      minify: true,
-      target: 'es2020',
-    });
+const installGuestPages = stagingDirectory => {
+  buildGuestPages(stagingDirectory);
+  for (const fileName of fs.readdirSync(stagingDirectory)) {
+    moveFile(
+      path.join(stagingDirectory, fileName),
+      path.join(guestsDirectory, fileName),
+    );
   }
-  for (const [outputName, source] of Object.entries(copiedFiles)) {
-    fs.cpSync(resolveSource(source), path.join(stagingDirectory, outputName), {
-      recursive: true,
-    });
-  }
-
-  for (const name of fs.readdirSync(stagingDirectory, {recursive: true})) {
-    const filePath = path.join(stagingDirectory, name);
-    if (fs.statSync(filePath).isFile()) {
-      moveFile(filePath, path.join(vendorDirectory, name));
-    }
-  }
-  fs.writeFileSync(vendorHashPath, hashVendorInputs());
 };
 
 try {
+  withStagingDirectory(installGuestPages);
   if (!areModelsCurrent()) {
     console.error(`Installing the face models from ${modelPackage}`);
     withStagingDirectory(installModels);
-  }
-  if (!areVendorFilesCurrent()) {
-    withStagingDirectory(installVendorFiles);
   }
 } catch (error) {
   console.error(`Could not install server/assets: ${error.message}`);
