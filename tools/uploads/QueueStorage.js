@@ -1,0 +1,193 @@
+import {parseISO} from 'date-fns';
+
+import {DEFAULT_SETTINGS} from './constants';
+import {EXIF_HEAD_BYTES, readExif} from './exif';
+import {createRecord, isFinished} from './photoRecord';
+
+export const FORMAT_VERSION = 1;
+
+const FILE_KINDS = ['partial', 'originals', 'manifests', 'previews'];
+
+/** Returns undefined for text that is not JSON, so that one bad value blocks no other. */
+const parseJson = text => {
+  try {
+    return JSON.parse(text) ?? undefined;
+  } catch {
+    return undefined;
+  }
+};
+
+const serializeRecord = ({activity, hasPreview, ...storedFields}) =>
+  JSON.stringify(storedFields);
+
+/**
+ * One user's queue on the device, in the format that docs/uploads.md describes. A file in
+ * `originals` is always complete, and its manifest is written before it, so the record can be
+ * rebuilt from the two.
+ */
+export default class QueueStorage {
+  #storage;
+  #files;
+  #keyPrefix;
+  #directory;
+
+  constructor({userId, storage, files}) {
+    this.#storage = storage;
+    this.#files = files;
+    this.#keyPrefix = `uploads:v${FORMAT_VERSION}:${userId}:`;
+    this.#directory = `uploads/v${FORMAT_VERSION}/${userId}`;
+  }
+
+  /** Returns a path relative to the document directory. */
+  getPath(kind, id) {
+    return `${this.#directory}/${kind}/${id}`;
+  }
+
+  /** Reads the queue, recovers originals that lack a record, and deletes leftover files. */
+  async load() {
+    const keys = await this.#storage.getAllKeys();
+    const [settings] = await this.#readValues(keys, 'settings');
+    const sessions = await this.#readValues(keys, 'session:');
+    const records = (await this.#readValues(keys, 'photo:')).map(createRecord);
+    const ids = await this.#listFileIds();
+
+    const recordedIds = new Set(records.map(record => record.id));
+    for (const id of ids.originals) {
+      if (!recordedIds.has(id)) {
+        records.push(await this.#recoverRecord(id));
+      }
+    }
+    await this.#removeLeftovers(ids, records);
+    const previewIds = new Set(ids.previews);
+    return {
+      settings: {...DEFAULT_SETTINGS, ...settings},
+      sessions,
+      records: records
+        .map(record => ({
+          ...record,
+          hasPreview: previewIds.has(record.id) && !isFinished(record),
+        }))
+        .sort((first, second) => first.receivedAt - second.receivedAt),
+    };
+  }
+
+  /** Turns the complete file at `partial/<manifest.id>` into an original. Saves no record. */
+  async commitFile(manifest) {
+    const {id} = manifest;
+    await this.saveManifest(manifest);
+    await this.#files.move(
+      this.getPath('partial', id),
+      this.getPath('originals', id),
+    );
+    return this.#buildRecord(manifest);
+  }
+
+  /** Saves what recovery cannot learn from the original itself. */
+  saveManifest(record) {
+    const {id, eventId, sessionId, isSessionDetached, source} = record;
+    const {fileName, takenAt, receivedAt, isHidden} = record;
+    return this.#files.writeText(
+      this.getPath('manifests', id),
+      JSON.stringify({
+        ...{id, eventId, sessionId, isSessionDetached, source},
+        ...{fileName, takenAt, receivedAt, isHidden},
+      }),
+    );
+  }
+
+  /** Stores the record, or deletes it once nothing remains to do for the photo. */
+  saveRecord(record) {
+    const key = `${this.#keyPrefix}photo:${record.id}`;
+    return isFinished(record) && !record.hasUnsentVisibility
+      ? this.#storage.removeItem(key)
+      : this.#storage.setItem(key, serializeRecord(record));
+  }
+
+  async removeOriginal(id) {
+    await this.removeFile('originals', id);
+    await this.removeFile('manifests', id);
+  }
+
+  removeFile(kind, id) {
+    return this.#files.remove(this.getPath(kind, id));
+  }
+
+  saveSession(session) {
+    const key = `${this.#keyPrefix}session:${session.id}`;
+    return this.#storage.setItem(key, JSON.stringify(session));
+  }
+
+  removeSession(id) {
+    return this.#storage.removeItem(`${this.#keyPrefix}session:${id}`);
+  }
+
+  saveSettings(settings) {
+    const key = `${this.#keyPrefix}settings`;
+    return this.#storage.setItem(key, JSON.stringify(settings));
+  }
+
+  async #readValues(keys, prefix) {
+    const entries = await this.#storage.multiGet(
+      keys.filter(key => key.startsWith(this.#keyPrefix + prefix)),
+    );
+    return entries.map(([, text]) => parseJson(text)).filter(Boolean);
+  }
+
+  async #listFileIds() {
+    const ids = {};
+    for (const kind of FILE_KINDS) {
+      const directory = `${this.#directory}/${kind}`;
+      await this.#files.createDirectory(directory);
+      ids[kind] = await this.#files.list(directory);
+    }
+    return ids;
+  }
+
+  async #buildRecord(manifest) {
+    const path = this.getPath('originals', manifest.id);
+    const exif = readExif(await this.#files.readHead(path, EXIF_HEAD_BYTES));
+    return createRecord({
+      ...manifest,
+      byteCount: await this.#files.getSize(path),
+      exif,
+      takenAt: exif.captureTime
+        ? parseISO(exif.captureTime).toISOString()
+        : manifest.takenAt,
+    });
+  }
+
+  async #recoverRecord(id) {
+    const text = await this.#files.readText(this.getPath('manifests', id));
+    // Without a manifest the event is unknown, so the photographer has to choose one.
+    const manifest = parseJson(text) ?? {
+      id,
+      eventId: null,
+      source: 'import',
+      fileName: `${id}.jpg`,
+      takenAt: null,
+      receivedAt: Date.now(),
+      isHalted: true,
+      error: 'event_not_found',
+    };
+    const record = await this.#buildRecord({
+      ...manifest,
+      mayBeOnServer: true,
+      hasUnsentVisibility: Boolean(manifest.isHidden),
+    });
+    await this.saveRecord(record);
+    return record;
+  }
+
+  async #removeLeftovers(ids, records) {
+    const unfinishedIds = new Set(
+      records.filter(record => !isFinished(record)).map(record => record.id),
+    );
+    for (const kind of FILE_KINDS) {
+      for (const id of ids[kind]) {
+        if (kind === 'partial' || !unfinishedIds.has(id)) {
+          await this.removeFile(kind, id);
+        }
+      }
+    }
+  }
+}

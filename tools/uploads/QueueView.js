@@ -1,0 +1,93 @@
+import {createStore} from 'zustand/vanilla';
+
+import {compareCaptureOrder, getRecordStatus} from './photoRecord';
+
+/**
+ * What the screens read. `store` announces every change of state, and `progressStore` holds the
+ * uploads' progress apart from it, so that a progress tick reaches only the views that show it.
+ */
+export default class QueueView {
+  store = createStore(() => ({revision: 0}));
+  progressStore = createStore(() => ({}));
+
+  #context;
+  #photosByRecord = new WeakMap();
+
+  /** @param {{files, storage, photos, conditions}} context */
+  constructor(context) {
+    this.#context = context;
+  }
+
+  announceChange() {
+    this.store.setState(({revision}) => ({revision: revision + 1}));
+  }
+
+  /** @param {number | null} fraction From 0 to 1, or null when the upload has ended. */
+  setProgress(id, fraction) {
+    const {[id]: previous, ...others} = this.progressStore.getState();
+    const progress = fraction === null ? others : {...others, [id]: fraction};
+    this.progressStore.setState(progress, true);
+  }
+
+  getStatus() {
+    const {isOnline, areOriginalsHeld, values} = this.#context.conditions;
+    const {mode, isProxyFirst, isWifiOnly} = values;
+    const {isLoaded, isBlockedByCredits, isStorageFull} = values;
+    return {
+      ...{mode, isProxyFirst, isWifiOnly, isLoaded, isOnline},
+      ...{isBlockedByCredits, isStorageFull, areOriginalsHeld},
+    };
+  }
+
+  /** @param {string} scope An event's id, a session's id or `QUEUE_SCOPE`. */
+  getCounts(scope) {
+    const {photos, conditions} = this.#context;
+    const counts = photos.index.getCounts(scope);
+    return {
+      ...counts,
+      captured: 0,
+      queued: 0,
+      [conditions.waitingStatus]: counts.waiting,
+    };
+  }
+
+  /**
+   * Returns the same object for as long as the photo is unchanged.
+   *
+   * @returns {import('./types').QueuedPhoto}
+   */
+  getPhoto(id) {
+    const {files, storage, photos, conditions} = this.#context;
+    const record = photos.get(id);
+    const recordStatus = getRecordStatus(record);
+    const status =
+      recordStatus === 'waiting' ? conditions.waitingStatus : recordStatus;
+    if (this.#photosByRecord.get(record)?.status !== status) {
+      const {eventId, photoId, fileName, takenAt, byteCount} = record;
+      const {stage, attempts, error, isHalted, isHidden} = record;
+      this.#photosByRecord.set(record, {
+        ...{id, eventId, photoId, fileName, takenAt, byteCount},
+        ...{status, stage, attempts, error, isHalted, isHidden},
+        isAwaitingRetry: record.activity === 'backoff',
+        thumbnailUri: record.hasPreview
+          ? files.getUri(storage.getPath('previews', id))
+          : null,
+      });
+    }
+    return this.#photosByRecord.get(record);
+  }
+
+  getRecentPhotos(sessionId) {
+    const ids = this.#context.photos.index.getRecentIds(sessionId);
+    return ids.map(id => this.getPhoto(id));
+  }
+
+  /** Lists the photos on the phone in capture order. This scans the queue. */
+  listPhotos(eventId) {
+    return this.#context.photos.index
+      .listUnfinished()
+      .filter(record => !eventId || record.eventId === eventId)
+      .sort(compareCaptureOrder)
+      .map(record => this.getPhoto(record.id));
+  }
+}
