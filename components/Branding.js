@@ -1,0 +1,3 @@
+const Branding = () => null;
+
+export default Branding;

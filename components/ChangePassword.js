@@ -1,0 +1,3 @@
+const ChangePassword = () => null;
+
+export default ChangePassword;

@@ -1,0 +1,3 @@
+const ConnectCamera = () => null;
+
+export default ConnectCamera;

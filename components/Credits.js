@@ -1,0 +1,3 @@
+const Credits = () => null;
+
+export default Credits;

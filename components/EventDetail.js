@@ -1,0 +1,3 @@
+const EventDetail = () => null;
+
+export default EventDetail;

@@ -1,0 +1,3 @@
+const EventEditor = () => null;
+
+export default EventEditor;

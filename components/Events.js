@@ -1,0 +1,3 @@
+const Events = () => null;
+
+export default Events;

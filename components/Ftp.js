@@ -1,0 +1,3 @@
+const Ftp = () => null;
+
+export default Ftp;

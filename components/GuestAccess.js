@@ -1,0 +1,3 @@
+const GuestAccess = () => null;
+
+export default GuestAccess;

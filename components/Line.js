@@ -1,0 +1,3 @@
+const Line = () => null;
+
+export default Line;

@@ -1,0 +1,3 @@
+const PhotoViewer = () => null;
+
+export default PhotoViewer;

@@ -1,0 +1,3 @@
+const PresetEditor = () => null;
+
+export default PresetEditor;

@@ -1,0 +1,3 @@
+const Presets = () => null;
+
+export default Presets;

@@ -1,0 +1,3 @@
+const ResetPassword = () => null;
+
+export default ResetPassword;

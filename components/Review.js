@@ -1,0 +1,3 @@
+const Review = () => null;
+
+export default Review;

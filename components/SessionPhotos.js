@@ -1,0 +1,3 @@
+const SessionPhotos = () => null;
+
+export default SessionPhotos;

@@ -1,0 +1,3 @@
+const Shoot = () => null;
+
+export default Shoot;

@@ -1,0 +1,3 @@
+const SignIn = () => null;
+
+export default SignIn;

@@ -1,0 +1,3 @@
+const SlideshowPlayer = () => null;
+
+export default SlideshowPlayer;

@@ -1,0 +1,3 @@
+const SlideshowSetup = () => null;
+
+export default SlideshowSetup;

@@ -1,0 +1,3 @@
+const Uploads = () => null;
+
+export default Uploads;

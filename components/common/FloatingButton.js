@@ -1,0 +1,23 @@
+import {StyleSheet} from 'react-native';
+
+import {radii, sizes, spacing} from '../../constants/theme';
+import Button from './Button';
+
+/** Bottom padding that keeps a list's last row clear of the button. */
+export const FLOATING_BUTTON_CLEARANCE = 88;
+
+const FloatingButton = props => <Button style={styles.button} {...props} />;
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: sizes.gutter,
+    bottom: sizes.gutter,
+    minHeight: 52,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.pill,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.5)',
+  },
+});
+
+export default FloatingButton;

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {sizes, spacing} from '../../constants/theme';
+import IconButton from './IconButton';
+import Text from './Text';
+
+const LEADING_ICONS = {back: 'chevron-back', close: 'close'};
+
+/**
+ * The centred header of a screen. `leading` is 'back', 'close' or 'none';
+ * `right` is usually an IconButton or a text Button.
+ */
+const Header = ({title, subtitle, leading = 'back', onLeadingPress, right}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {leading !== 'none' && (
+          <IconButton
+            icon={LEADING_ICONS[leading]}
+            label={t(`actions.${leading}`)}
+            onPress={onLeadingPress ?? (() => navigation.goBack())}
+          />
+        )}
+      </View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="header" align="center" numberOfLines={1}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="center"
+            numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.side, styles.right]}>{right}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    marginBottom: spacing.xs,
+  },
+  side: {minWidth: 76, flexDirection: 'row', alignItems: 'center'},
+  right: {justifyContent: 'flex-end'},
+  titles: {flex: 1},
+});
+
+export default Header;

@@ -1,0 +1,63 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import Animated, {FadeInDown} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {colors, durations, sizes, spacing} from '../../constants/theme';
+import Banner from './Banner';
+
+const SUCCESS_TIMEOUT_MS = 3000;
+const ATTENTION_TIMEOUT_MS = 6000;
+
+/** Drawn by FeedbackHost; screens open it with useToast(). */
+const Toast = ({toast, onHide}) => {
+  const {bottom} = useSafeAreaInsets();
+  const {message, tone = 'success', actionLabel, onAction} = toast;
+  const timeout =
+    tone === 'success' && !onAction ? SUCCESS_TIMEOUT_MS : ATTENTION_TIMEOUT_MS;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(onHide, timeout);
+    return () => clearTimeout(timer);
+  }, [toast, timeout, onHide]);
+
+  const handleAction = () => {
+    onHide();
+    onAction();
+  };
+
+  return (
+    <View style={[styles.frame, {bottom: bottom + sizes.tabBar + spacing.lg}]}>
+      <Animated.View
+        entering={FadeInDown.duration(durations.short)}
+        style={styles.toast}>
+        <Banner
+          tone={tone}
+          message={message}
+          actionLabel={actionLabel}
+          onAction={onAction && handleAction}
+          style={styles.banner}
+        />
+      </Animated.View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: sizes.gutter,
+    right: sizes.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {width: '100%', maxWidth: sizes.formWidth},
+  banner: {
+    backgroundColor: colors.surfaceSelected,
+    borderWidth: 0,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.5)',
+  },
+});
+
+export default Toast;

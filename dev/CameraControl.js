@@ -1,0 +1,3 @@
+const CameraControl = () => null;
+
+export default CameraControl;

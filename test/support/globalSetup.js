@@ -1,0 +1,5 @@
+const {startStack} = require('./stack');
+
+module.exports = async () => {
+  globalThis.stopStack = await startStack();
+};

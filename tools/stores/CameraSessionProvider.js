@@ -1,0 +1,3 @@
+const CameraSessionProvider = ({children}) => children;
+
+export default CameraSessionProvider;

@@ -1,0 +1,3 @@
+const NotificationsProvider = ({children}) => children;
+
+export default NotificationsProvider;

@@ -1,0 +1,3 @@
+const PurchasesProvider = ({children}) => children;
+
+export default PurchasesProvider;

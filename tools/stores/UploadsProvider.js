@@ -1,0 +1,3 @@
+const UploadsProvider = ({children}) => children;
+
+export default UploadsProvider;
