@@ -64,11 +64,11 @@ def _adjust_tonal_ranges(colors: Floats, shadows: float, highlights: float) -> F
     """Move the luma of the dark and the bright tones, keeping hue, black and white."""
     luma = compute_luma(colors)
     # Compressing towards an end point needs the lower factor to stay monotonic.
-    target = luma + shadows * (1.5 if shadows > 0 else 0.9) * luma * (1 - luma) ** 3
+    shadow_gain = 1 + shadows * (1.5 if shadows > 0 else 0.9) * (1 - luma) ** 3
+    target = luma * shadow_gain
     target = target + highlights * (0.9 if highlights > 0 else 1.3) * target**3 * (1 - target)
     # Chroma follows only part of the gain, or lifted shadows would look oversaturated.
-    chroma_gain = ((target + EPSILON) / (luma + EPSILON)) ** 0.7
-    return _combine_within_gamut(target, (colors - luma) * chroma_gain)
+    return _combine_within_gamut(target, (colors - luma) * shadow_gain**0.8)
 
 
 def _adjust_contrast(colors: Floats, contrast: float) -> Floats:
@@ -91,7 +91,7 @@ def _adjust_chroma(colors: Floats, vibrance: float, saturation: float) -> Floats
         mutedness = 1 - np.ptp(colors, axis=0) / (colors.max(axis=0) + EPSILON)
         vibrance_gain = 1 + 1.3 * vibrance * mutedness * (1 - 0.85 * skin_weight)
     else:
-        vibrance_gain = 1 + 0.75 * vibrance
+        vibrance_gain = 1 + 0.65 * vibrance
     return _combine_within_gamut(luma, (colors - luma) * vibrance_gain * (1 + saturation))
 
 

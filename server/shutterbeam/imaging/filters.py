@@ -38,7 +38,7 @@ RECIPES: dict[FilterName, FilterRecipe] = {
         Adjustments(contrast=22, shadows=10, blacks=-8), monochrome_weights=(0.36, 0.54, 0.1)
     ),
     "fade": FilterRecipe(
-        Adjustments(exposure=14, contrast=-12, saturation=-30),
+        Adjustments(exposure=20, contrast=-10, temperature=-5, saturation=-32),
         highlight_tone=(3, 0, 0),
         black_level=(30, 30, 35),
         white_level=(250, 248, 245),
@@ -48,16 +48,16 @@ RECIPES: dict[FilterName, FilterRecipe] = {
     ),
     "film": FilterRecipe(
         Adjustments(exposure=7, contrast=32, highlights=-18, temperature=8, saturation=-14),
-        shadow_tone=(-13, 5, 3),
-        highlight_tone=(10, 1, -9),
+        shadow_tone=(-11, 3, 4),
+        highlight_tone=(11, 0, -7),
         black_level=(9, 16, 16),
         white_level=(253, 248, 236),
     ),
     "matte": FilterRecipe(
-        Adjustments(exposure=-5, contrast=30, highlights=-30, blacks=-45, saturation=-18),
+        Adjustments(contrast=42, highlights=-25, blacks=-45, temperature=9, saturation=-10),
         shadow_tone=(2, 0, -2),
-        black_level=(33, 30, 30),
-        white_level=(238, 235, 230),
+        black_level=(31, 28, 28),
+        white_level=(240, 238, 234),
     ),
     "sepia": FilterRecipe(
         Adjustments(contrast=16),
@@ -68,7 +68,7 @@ RECIPES: dict[FilterName, FilterRecipe] = {
         white_level=(255, 248, 232),
     ),
     "noir": FilterRecipe(
-        Adjustments(exposure=-12, contrast=85, shadows=-12, whites=45, blacks=-20),
+        Adjustments(exposure=-6, contrast=85, shadows=22, whites=40, blacks=-30),
         monochrome_weights=(0.42, 0.52, 0.06),
     ),
 }

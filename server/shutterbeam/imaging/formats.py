@@ -103,7 +103,7 @@ def open_image(
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError(max_pixel_count) from error
     except DECODER_ERRORS as error:
-        raise CorruptImageError(f"The {file_format.pillow_name} file is damaged.") from error
+        raise CorruptImageError(f"The {file_format.pillow_name} file is damaged") from error
 
 
 def verify_complete(file: BinaryIO, file_format: FileFormat) -> None:
@@ -112,7 +112,7 @@ def verify_complete(file: BinaryIO, file_format: FileFormat) -> None:
         if file_format is PNG:
             image.verify()
         elif not (_has_jpeg_end_marker(file) if file_format is JPEG else _has_whole_boxes(file)):
-            raise CorruptImageError(f"The {file_format.pillow_name} file is truncated.")
+            raise CorruptImageError(f"The {file_format.pillow_name} file is truncated")
 
 
 def _has_jpeg_end_marker(file: BinaryIO) -> bool:

@@ -14,6 +14,7 @@ from shutterbeam.imaging.watermark import Watermark, apply_watermark
 
 GRADED_LONG_EDGE = 2048
 THUMBNAIL_LONG_EDGE = 512
+EDITOR_PREVIEW_LONG_EDGE = 1080
 
 FULL_SIZE_QUALITY = 92
 GRADED_QUALITY = 86
@@ -38,7 +39,7 @@ def render_renditions(
     planes = grade_planes(decode_planes(data, GRADED_LONG_EDGE, color_space), grade)
     image = _compose_image(planes, watermark)
     thumbnail = image.resize(
-        fit_size(image.size, THUMBNAIL_LONG_EDGE), Image.Resampling.BICUBIC, reducing_gap=2
+        fit_size(image.size, THUMBNAIL_LONG_EDGE), Image.Resampling.HAMMING, reducing_gap=2
     )
     return Renditions(
         graded=_encode_jpeg(image, GRADED_QUALITY),

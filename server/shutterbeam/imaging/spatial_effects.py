@@ -3,11 +3,12 @@
 Every distance is a fraction of the image's long edge, so an effect looks the same at every size.
 """
 
+import math
 from collections.abc import Callable
-from functools import lru_cache
+from functools import lru_cache, reduce
 
 import numpy as np
-from PIL import Image, ImageFilter
+from PIL import Image
 
 from shutterbeam.imaging.geometry import Size, fit_size, scale_size
 from shutterbeam.imaging.transfer_functions import Floats
@@ -73,11 +74,15 @@ def compute_clarity_offsets(luma: Image.Image, amount: float) -> Image.Image:
 
 def create_detail_effect(luma: Image.Image, sharpness: float, denoising: float) -> StripEffect:
     """Scale the fine detail of `luma`. `denoising`, in 0..1, removes only its faint part."""
-    sigma = SHARPEN_SIGMA * max(luma.size) / REFERENCE_LONG_EDGE
-    blurred = np.asarray(luma.filter(ImageFilter.GaussianBlur(sigma)))
+    kernel = _create_gaussian_kernel(SHARPEN_SIGMA * max(luma.size) / REFERENCE_LONG_EDGE)
+    padded = np.pad(np.asarray(luma), len(kernel) // 2, mode="edge")
 
     def scale_detail(levels: Floats, rows: slice) -> Floats:
-        detail = levels - blurred[rows]
+        neighborhood = padded[rows.start : rows.stop + len(kernel) - 1].astype(np.float32)
+        # This takes a fifth of the time of Pillow's GaussianBlur, and does not round.
+        detail = (
+            levels - _convolve_vertically(_convolve_vertically(neighborhood, kernel).T, kernel).T
+        )
         if sharpness > 0:
             # The limit keeps outlines from appearing along edges that are already strong.
             levels = levels + 2 * sharpness * np.clip(detail, -14, 10)
@@ -94,13 +99,13 @@ def create_detail_effect(luma: Image.Image, sharpness: float, denoising: float) 
 def create_vignette_effect(size: Size, amount: float, corner_level: int) -> StripEffect:
     """Blend towards `corner_level` along an ellipse that follows the frame."""
     x_squared, y_squared = (
-        ((np.arange(length, dtype=np.float32) + 0.5) * 2 / length - 1) ** 2 for length in size
+        np.linspace(-1, 1, length, dtype=np.float32) ** 2 * math.sqrt(0.85 * abs(amount))
+        for length in size
     )
 
     def blend_corners(levels: Floats, rows: slice) -> Floats:
-        radius_squared = x_squared + y_squared[rows, np.newaxis]
-        transmission = 1 / (1 + 0.85 * abs(amount) * radius_squared * radius_squared)
-        blended: Floats = corner_level + (levels - corner_level) * transmission
+        attenuation = (x_squared + y_squared[rows, np.newaxis]) ** 2 + 1
+        blended: Floats = (levels - corner_level) / attenuation + corner_level
         return blended
 
     return blend_corners
@@ -108,7 +113,7 @@ def create_vignette_effect(size: Size, amount: float, corner_level: int) -> Stri
 
 def create_grain_effect(size: Size, amount: float) -> StripEffect:
     tile = _create_grain_tile(max(1, round(GRAIN_TILE_EDGE * max(size) / REFERENCE_LONG_EDGE)))
-    tile_count = -(-size[0] // len(tile))
+    tile_count = math.ceil(size[0] / len(tile))
 
     def add_grain(levels: Floats, rows: slice) -> Floats:
         tile_rows = tile.take(range(rows.start, rows.stop), axis=0, mode="wrap")
@@ -124,6 +129,27 @@ def _create_grain_tile(edge: int) -> Floats:
     particle_count = round(GRAIN_TILE_EDGE / GRAIN_PARTICLE_EDGE)
     noise = np.random.default_rng(0).standard_normal((particle_count,) * 2, dtype=np.float32)
     return np.asarray(Image.fromarray(noise).resize((edge, edge), Image.Resampling.LANCZOS))
+
+
+def _create_gaussian_kernel(sigma: float) -> list[float]:
+    """Convolve three-tap kernels, which keeps the variance right for a `sigma` below one pixel."""
+    pass_count = math.ceil(2 * sigma**2)
+    side_weight = sigma**2 / pass_count / 2
+    kernel = reduce(
+        np.convolve, [np.array([side_weight, 1 - 2 * side_weight, side_weight])] * pass_count
+    )
+    kernel = kernel[kernel >= kernel.max() / 50]
+    return [float(weight) for weight in kernel / kernel.sum()]
+
+
+def _convolve_vertically(values: Floats, kernel: list[float]) -> Floats:
+    """Apply the symmetric `kernel`. The result is shorter by its radius at either end."""
+    radius = len(kernel) // 2
+    windows = [values[top : top + len(values) - 2 * radius] for top in range(len(kernel))]
+    result = windows[radius] * kernel[radius]
+    for index in range(radius):
+        result += (windows[index] + windows[-1 - index]) * kernel[index]
+    return result
 
 
 def _weigh_midtones(levels: Floats) -> Floats:
