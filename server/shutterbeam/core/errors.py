@@ -43,11 +43,6 @@ class NotFoundError(ApiError):
     code = "not_found"
 
 
-class RequestTooLargeError(ApiError):
-    status_code = 413
-    code = "request_too_large"
-
-
 class FileTooLargeError(ApiError):
     status_code = 413
     code = "file_too_large"

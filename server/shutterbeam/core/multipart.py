@@ -16,6 +16,7 @@ from starlette.datastructures import FormData, UploadFile
 from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect
 
+from shutterbeam.core.body_limit import HAS_OWN_BODY_LIMIT
 from shutterbeam.core.errors import FileTooLargeError, InvalidRequestError
 
 MULTIPART_MEDIA_TYPE = "multipart/form-data"
@@ -48,6 +49,7 @@ async def read_multipart(request: Request, max_bytes: int) -> AsyncIterator[Form
 
 async def stream_limited_body(request: Request, max_bytes: int) -> AsyncGenerator[bytes]:
     error = FileTooLargeError(f"The file exceeds the limit of {max_bytes} bytes")
+    request.scope[HAS_OWN_BODY_LIMIT] = True
     remaining_bytes = max_bytes + MAX_OVERHEAD_BYTES
     if int(request.headers.get("content-length", 0)) > remaining_bytes:
         raise error

@@ -33,12 +33,22 @@ celery_app.add_defaults(
 
 
 def define_task[Function: Callable[..., None]](
-    name: str, *, every_seconds: float | None = None, queue: str = LIVE_QUEUE
+    name: str,
+    *,
+    every_seconds: float | None = None,
+    queue: str = LIVE_QUEUE,
+    retry_on: tuple[type[Exception], ...] = (),
 ) -> Callable[[Function], Function]:
-    """Register a function as the task `name`. With `every_seconds`, beat enqueues it on `queue`."""
+    """Register a function as the task `name`.
+
+    With `every_seconds`, beat enqueues it on `queue`. An exception in `retry_on` retries it
+    up to 8 times with exponential backoff.
+    """
 
     def register_function(function: Function) -> Function:
-        celery_app.task(name=name)(function)
+        celery_app.task(name=name, autoretry_for=retry_on, retry_backoff=10, max_retries=8)(
+            function
+        )
         if every_seconds is not None:
             signature = celery_app.signature(name, queue=queue, expires=every_seconds)
             celery_app.add_periodic_task(every_seconds, signature, name=name)

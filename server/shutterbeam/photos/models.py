@@ -3,10 +3,11 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shutterbeam.core.database import Base, Record
+from shutterbeam.imaging import ColorSpace
 
 
 class PhotoSource(StrEnum):
@@ -21,10 +22,8 @@ class PhotoStatus(StrEnum):
     FAILED = "failed"
 
 
-class RenderReason(StrEnum):
-    UPLOAD = "upload"
-    ORIGINAL_ARRIVED = "original_arrived"
-    REAPPLY = "reapply"
+def get_photo_prefix(event_id: UUID, photo_id: UUID) -> str:
+    return f"events/{event_id}/photos/{photo_id}/"
 
 
 class PhotoIdentity:
@@ -33,8 +32,8 @@ class PhotoIdentity:
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"))
     # The folded file name with the capture second, or with the content hash if there is no time.
     duplicate_key: Mapped[str]
-    # Empty if EXIF names no camera body.
-    camera_serial: Mapped[str]
+    # The camera's serial number, or else its model; empty if EXIF has neither.
+    camera_body: Mapped[str]
     # The hash of the original, also while only its proxy has arrived.
     sha256: Mapped[str]
     # The event's revision at the last change of this row.
@@ -44,17 +43,12 @@ class PhotoIdentity:
 class Photo(PhotoIdentity, Record):
     __tablename__ = "photos"
     __table_args__ = (
-        UniqueConstraint("event_id", "duplicate_key", "camera_serial"),
+        UniqueConstraint("event_id", "duplicate_key", "camera_body"),
         Index(None, "event_id", "revision"),
         Index(None, "event_id", "sha256"),
         Index(None, "event_id", "taken_at", "id"),
         Index("ix_photos_processing", "owner_id", postgresql_where=text("status = 'processing'")),
-        Index(
-            "ix_photos_pending_render",
-            "event_id",
-            "taken_at",
-            postgresql_where=text("render_reason IS NOT NULL"),
-        ),
+        Index("ix_photos_to_render", "event_id", "taken_at", postgresql_where=text("needs_render")),
     )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
@@ -77,7 +71,7 @@ class Photo(PhotoIdentity, Record):
 
     original_key: Mapped[str | None]
     proxy_key: Mapped[str | None]
-    proxy_color_space: Mapped[str | None]
+    proxy_color_space: Mapped[ColorSpace | None] = mapped_column(Text)
 
     preset_id: Mapped[UUID | None]
     # A snapshot of the preset, as imaging.Grade.
@@ -87,8 +81,9 @@ class Photo(PhotoIdentity, Record):
     # The key prefix of the published renditions. Each render writes under a new one.
     rendition_prefix: Mapped[str | None]
 
-    # Why the renditions must be rendered, or NULL if they are current.
-    render_reason: Mapped[RenderReason | None]
+    needs_render: Mapped[bool] = mapped_column(default=False)
+    # Incremented by each request, so that a task sees whether one arrived while it was rendering.
+    render_request_count: Mapped[int] = mapped_column(default=0)
     # Identifies the task that holds the lease; only that task may publish its result.
     lease_token: Mapped[UUID | None]
     lease_expires_at: Mapped[datetime | None]
@@ -96,7 +91,7 @@ class Photo(PhotoIdentity, Record):
 
     @property
     def storage_prefix(self) -> str:
-        return f"events/{self.event_id}/photos/{self.id}/"
+        return get_photo_prefix(self.event_id, self.id)
 
     @property
     def source_key(self) -> str:

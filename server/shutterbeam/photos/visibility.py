@@ -7,6 +7,7 @@ from sqlalchemy import Select, and_, select
 from shutterbeam.photos.models import Photo, PhotoStatus
 
 IS_PUBLISHED = and_(Photo.status == PhotoStatus.READY, ~Photo.is_hidden, Photo.is_approved)
+IS_AWAITING_REVIEW = and_(Photo.status == PhotoStatus.READY, ~Photo.is_hidden, ~Photo.is_approved)
 
 
 def select_guest_photos(event_id: UUID) -> Select[Photo]:
