@@ -7,11 +7,11 @@ import {
 } from '../../modules/camera-link/src/constants';
 import {FileLocation} from '../../modules/camera-link/src/link/cameraFiles';
 import {createLink} from '../../modules/camera-link/src/link/createLink';
+import {CHUNK_SIZE} from '../../modules/camera-link/src/ptp/bytes';
 import {runAbortable} from '../../modules/camera-link/src/support/async';
 import {createMemoryStorage} from './createMemoryStorage';
 import {systemTimers} from './systemTimers';
 
-const CHUNK_SIZE = 1024 * 1024;
 const SHOT_COUNT_KEY = 'fakeCamera.shotCount';
 const BODIES = {
   canon: {model: 'Canon EOS R6', prefix: 'IMG_', raw: 'CR3'},
@@ -108,8 +108,7 @@ export const createFakeCameraLink = ({
         transport,
         address: transport === Transport.USB ? null : '192.168.1.2:15740',
       },
-      canListCard,
-      listEntries: async () => [...card],
+      cardEntries: canListCard ? [...card] : null,
       pollEntries: async () => {
         assertOpen();
         return announcedFiles.splice(0);
@@ -132,7 +131,7 @@ export const createFakeCameraLink = ({
     nextErrorCode = null;
     if (hold) {
       request.onStatus(hold.status, hold.details);
-      await runAbortable(request.signal, hold.release, () => hold.released);
+      await runAbortable(request.signal, () => hold.released);
     }
     if (!isReachable) {
       throw new CameraError(ErrorCode.NOT_FOUND, 'No camera answered');
