@@ -40,8 +40,12 @@ export default class PhotoIndex {
     return this.#records.get(id);
   }
 
+  listAll() {
+    return [...this.#records.values()];
+  }
+
   listUnfinished() {
-    return [...this.#records.values()].filter(record => !isFinished(record));
+    return this.listAll().filter(record => !isFinished(record));
   }
 
   getCounts(scope) {

@@ -32,6 +32,25 @@ export default class PhotoRepository {
     return this.index.get(id);
   }
 
+  /** Indexes the stored `records`, which are in the order of their arrival. */
+  restore(records) {
+    records.forEach(record => this.index.put(record));
+    this.removeUnneededRecords(() => true);
+  }
+
+  /** Deletes the stored records that match `isCandidate` and that nothing needs any more. */
+  async removeUnneededRecords(isCandidate) {
+    try {
+      for (const {id} of this.index.listAll().filter(isCandidate)) {
+        if (!this.#storage.isRecordNeeded(this.get(id))) {
+          await this.#storage.saveRecord(this.get(id));
+        }
+      }
+    } catch (error) {
+      this.#onError(error);
+    }
+  }
+
   /** Adds a new record. Rejects, and adds nothing, if it cannot be stored. */
   async add(newRecord) {
     const record = this.#deletedEventIds.has(newRecord.eventId)

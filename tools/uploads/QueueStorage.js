@@ -30,6 +30,7 @@ export default class QueueStorage {
   #files;
   #keyPrefix;
   #directory;
+  #openSessionIds = new Set();
 
   constructor({userId, storage, files}) {
     this.#storage = storage;
@@ -50,6 +51,7 @@ export default class QueueStorage {
     const sessions = await this.#readValues(keys, 'session:');
     const records = (await this.#readValues(keys, 'photo:')).map(createRecord);
     const ids = await this.#listFileIds();
+    sessions.forEach(session => this.#trackSession(session));
 
     const recordedIds = new Set(records.map(record => record.id));
     for (const id of ids.originals) {
@@ -65,7 +67,7 @@ export default class QueueStorage {
       records: records
         .map(record => ({
           ...record,
-          hasPreview: previewIds.has(record.id) && !isFinished(record),
+          hasPreview: previewIds.has(record.id),
         }))
         .sort((first, second) => first.receivedAt - second.receivedAt),
     };
@@ -95,12 +97,21 @@ export default class QueueStorage {
     );
   }
 
-  /** Stores the record, or deletes it once nothing remains to do for the photo. */
+  /** An open session needs its finished records too, for its counts after a restart. */
+  isRecordNeeded(record) {
+    return (
+      !isFinished(record) ||
+      record.hasUnsentVisibility ||
+      this.#openSessionIds.has(record.sessionId)
+    );
+  }
+
+  /** Stores the record, or deletes it if it is no longer needed. */
   saveRecord(record) {
     const key = `${this.#keyPrefix}photo:${record.id}`;
-    return isFinished(record) && !record.hasUnsentVisibility
-      ? this.#storage.removeItem(key)
-      : this.#storage.setItem(key, serializeRecord(record));
+    return this.isRecordNeeded(record)
+      ? this.#storage.setItem(key, serializeRecord(record))
+      : this.#storage.removeItem(key);
   }
 
   async removeOriginal(id) {
@@ -113,6 +124,7 @@ export default class QueueStorage {
   }
 
   saveSession(session) {
+    this.#trackSession(session);
     const key = `${this.#keyPrefix}session:${session.id}`;
     return this.#storage.setItem(key, JSON.stringify(session));
   }
@@ -124,6 +136,14 @@ export default class QueueStorage {
   saveSettings(settings) {
     const key = `${this.#keyPrefix}settings`;
     return this.#storage.setItem(key, JSON.stringify(settings));
+  }
+
+  #trackSession({id, endedAt}) {
+    if (endedAt) {
+      this.#openSessionIds.delete(id);
+    } else {
+      this.#openSessionIds.add(id);
+    }
   }
 
   async #readValues(keys, prefix) {
@@ -179,12 +199,17 @@ export default class QueueStorage {
   }
 
   async #removeLeftovers(ids, records) {
-    const unfinishedIds = new Set(
-      records.filter(record => !isFinished(record)).map(record => record.id),
-    );
+    const collectIds = list => new Set(list.map(record => record.id));
+    const unfinishedIds = collectIds(records.filter(item => !isFinished(item)));
+    const keptIds = {
+      partial: new Set(),
+      originals: unfinishedIds,
+      manifests: unfinishedIds,
+      previews: collectIds(records),
+    };
     for (const kind of FILE_KINDS) {
       for (const id of ids[kind]) {
-        if (kind === 'partial' || !unfinishedIds.has(id)) {
+        if (!keptIds[kind].has(id)) {
           await this.removeFile(kind, id);
         }
       }

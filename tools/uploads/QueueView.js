@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
-import {compareCaptureOrder, getRecordStatus} from './photoRecord';
+import {compareCaptureOrder, getRecordStatus, isRetryable} from './photoRecord';
 
 /**
  * What the screens read. `store` announces every change of state, and `progressStore` holds the
@@ -68,6 +68,7 @@ export default class QueueView {
       this.#photosByRecord.set(record, {
         ...{id, eventId, photoId, fileName, takenAt, byteCount},
         ...{status, stage, attempts, error, isHalted, isHidden},
+        canRetry: isRetryable(record),
         isAwaitingRetry: record.activity === 'backoff',
         thumbnailUri: record.hasPreview
           ? files.getUri(storage.getPath('previews', id))
@@ -83,10 +84,9 @@ export default class QueueView {
   }
 
   /** Lists the photos on the phone in capture order. This scans the queue. */
-  listPhotos(eventId) {
+  listPhotos() {
     return this.#context.photos.index
       .listUnfinished()
-      .filter(record => !eventId || record.eventId === eventId)
       .sort(compareCaptureOrder)
       .map(record => this.getPhoto(record.id));
   }

@@ -1,7 +1,7 @@
 const isRefusal = error => [403, 404, 422].includes(error.status);
 
 /**
- * Capture sessions that the server has yet to hear about. A session's id is made on the phone
+ * Capture sessions that are open, or that the server has yet to hear about. A session's id is made on the phone
  * and its PUT is idempotent, so it can start offline and be sent any number of times.
  */
 export default class SessionOutbox {
@@ -21,7 +21,12 @@ export default class SessionOutbox {
   }
 
   restore(sessions) {
-    sessions.forEach(session => this.#unsentSessions.set(session.id, session));
+    for (const session of sessions) {
+      this.#unsentSessions.set(session.id, session);
+      if (!session.endedAt) {
+        this.#openSessions.set(session.id, session);
+      }
+    }
   }
 
   async startSession(description) {
@@ -31,10 +36,10 @@ export default class SessionOutbox {
     this.#openSessions.set(session.id, session);
   }
 
-  async endSession(id) {
+  async endSession(id, endedAt) {
     const session = this.#openSessions.get(id);
     if (session) {
-      await this.#enqueue({...session, endedAt: new Date().toISOString()});
+      await this.#enqueue({...session, endedAt});
       this.#openSessions.delete(id);
     }
   }
@@ -75,7 +80,9 @@ export default class SessionOutbox {
     }
     if (this.#unsentSessions.get(session.id) === session) {
       this.#unsentSessions.delete(session.id);
-      await this.#storage.removeSession(session.id);
+      if (session.endedAt) {
+        await this.#storage.removeSession(session.id);
+      }
     }
   }
 }

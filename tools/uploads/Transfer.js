@@ -1,19 +1,27 @@
 import {MAX_FILE_BYTES, STALL_TIMEOUT_MS} from './constants';
 import {UploadError} from './errors';
+import {Stage} from './photoRecord';
 
-const createFields = (record, variant) => ({
-  fileName: record.fileName,
-  source: record.source,
-  takenAt: record.takenAt,
-  sessionId: record.isSessionDetached ? null : record.sessionId,
-  isHidden: record.isHidden || null,
-  ...(variant === 'proxy' && {
-    variant,
-    originalSha256: record.sha256,
-    ...record.exif,
-    ...record.size,
-  }),
-});
+const createFields = (record, variant) => {
+  const fields = {fileName: record.fileName, takenAt: record.takenAt};
+  if (record.stage === Stage.PROXY_SENT && record.serverStatus !== 'failed') {
+    // Since its proxy, the photo may have been unhidden or deleted elsewhere. An old `isHidden`
+    // would hide it again, and the source `import` would bring it back.
+    return {...fields, isHidden: record.hasUnsentVisibility && record.isHidden};
+  }
+  return {
+    ...fields,
+    source: record.source,
+    sessionId: record.isSessionDetached ? null : record.sessionId,
+    isHidden: record.isHidden,
+    ...(variant === 'proxy' && {
+      variant,
+      originalSha256: record.sha256,
+      ...record.exif,
+      ...record.size,
+    }),
+  };
+};
 
 /** One attempt to upload a photo's proxy or original. */
 export default class Transfer {
@@ -21,7 +29,7 @@ export default class Transfer {
   isCancelled = false;
   /** True when the app left the foreground during the attempt. */
   wasSuspended = false;
-  /** True when the request was made but a response to an earlier one is still missing. */
+  /** True when an earlier request for the photo got no response. */
   isResend = false;
 
   #context;

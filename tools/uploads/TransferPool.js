@@ -125,7 +125,10 @@ export default class TransferPool {
     } else if (error.code === 'event_not_found') {
       photos.markEventDeleted(photos.get(id).eventId);
     }
-    const {status, details, code = 'upload_failed'} = error;
+    const {status, details} = error;
+    // The native uploader's error codes differ by platform.
+    const isCoded = error instanceof UploadError || status > 0;
+    const code = isCoded ? error.code : 'upload_failed';
     return record => ({
       ...(hasResponse && {mayBeOnServer: transfer.isResend}),
       ...applyUploadError(record, {status, code, details}, variant),

@@ -1,20 +1,13 @@
 import {createBackgroundTasks} from './backgroundTasks';
 import Conditions from './Conditions';
 import Intake from './Intake';
-import {isFinished, Stage} from './photoRecord';
+import {isFinished, isRetryable, Stage} from './photoRecord';
 import PhotoRepository from './PhotoRepository';
 import QueueStorage from './QueueStorage';
 import QueueView from './QueueView';
 import SessionOutbox from './SessionOutbox';
 import TransferPool from './TransferPool';
 import {finishPhoto, reassignPhoto, resetPhoto} from './transitions';
-
-const isRetryable = record =>
-  record.activity === 'backoff' ||
-  (record.isHalted &&
-    !['event_not_found', 'duplicate_photo', 'photo_deleted'].includes(
-      record.error,
-    ));
 
 /** One user's upload queue. docs/uploads.md describes its states and rules. */
 export default class UploadQueue {
@@ -33,8 +26,8 @@ export default class UploadQueue {
   #isAdvanceScheduled = false;
 
   /** @param {import('./types').QueueOptions} options */
-  constructor({userId, api, files, images, timers, createId, ...options}) {
-    const {onError} = options;
+  constructor(options) {
+    const {userId, api, files, images, timers, createId, onError} = options;
     const onChange = () => this.#scheduleAdvance();
     const storage = new QueueStorage({userId, files, storage: options.storage});
     const conditions = new Conditions(onChange);
@@ -116,9 +109,13 @@ export default class UploadQueue {
     return id;
   }
 
-  async endSession(sessionId) {
-    await this.#sessions.endSession(sessionId);
+  async endSession(sessionId, endedAt = new Date().toISOString()) {
+    await this.#load();
+    await this.#sessions.endSession(sessionId, endedAt);
     this.#tasks.sessions.runNow();
+    this.#photos.removeUnneededRecords(
+      record => record.sessionId === sessionId,
+    );
   }
 
   /** The camera link's `createFile`. Rejects with the code `storage_full` on a full phone. */
@@ -190,7 +187,7 @@ export default class UploadQueue {
   #load() {
     this.#loading ??= this.#storage.load().then(
       ({settings, sessions, records}) => {
-        records.forEach(record => this.#photos.index.put(record));
+        this.#photos.restore(records);
         this.#sessions.restore(sessions);
         this.#conditions.update({...settings, isLoaded: true});
       },

@@ -1,6 +1,7 @@
 import {
   getRecordStatus,
   isFinished,
+  isOrphaned,
   lacksOriginal,
   Stage,
 } from './photoRecord';
@@ -31,15 +32,15 @@ export const QUEUE_SCOPE = 'queue';
 
 const listCounterNames = record => {
   const status = getRecordStatus(record);
-  const isOrphaned = record.isHalted && record.error === 'event_not_found';
+  const isOrphan = isOrphaned(record);
   return [
     'total',
     status,
     record.stage === Stage.UNSENT && !record.isHalted && 'pending',
     status === 'failed' && record.serverStatus !== 'failed' && 'failedOnDevice',
-    isOrphaned && 'orphaned',
-    record.stage === Stage.PROXY_SENT && !isOrphaned && 'unsentOriginals',
-    status !== 'skipped' && (lacksOriginal(record) || isOrphaned) && 'unsent',
+    isOrphan && 'orphaned',
+    record.stage === Stage.PROXY_SENT && !isOrphan && 'unsentOriginals',
+    status !== 'skipped' && (lacksOriginal(record) || isOrphan) && 'unsent',
     !isFinished(record) && 'stored',
   ].filter(Boolean);
 };

@@ -10,6 +10,7 @@ const INCLUDED_TAGS = {
     'ColorSpace',
     'DateTimeOriginal',
     'InteroperabilityIndex',
+    'Model',
     'OffsetTimeOriginal',
     'SubSecTimeOriginal',
   ],
@@ -22,7 +23,8 @@ const ADOBE_RGB_INDEX = 'R03';
 /**
  * The values that resizing drops, named as the upload route's fields.
  *
- * @typedef {{captureTime?: string, cameraSerial?: string, colorSpace?: string}} ExifValues
+ * @typedef {{captureTime?: string, cameraModel?: string, cameraSerial?: string,
+ *   colorSpace?: string}} ExifValues
  */
 
 const getText = tag => String(tag?.value?.[0] ?? '').trim();
@@ -72,6 +74,7 @@ export const readExif = bytes => {
   const tags = groups.exif ?? {};
   return {
     captureTime: parseCaptureTime(tags),
+    cameraModel: getText(tags.Model) || undefined,
     cameraSerial: getText(tags.BodySerialNumber) || undefined,
     colorSpace: getColorSpace(tags, Boolean(groups.icc)),
   };

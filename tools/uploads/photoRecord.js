@@ -12,6 +12,7 @@
  * @property {string | null} takenAt ISO instant: EXIF time, else the camera's.
  * @property {number} receivedAt Epoch milliseconds, strictly increasing.
  * @property {import('./exif').ExifValues} exif
+ * @property {{width: number, height: number}} [size] Upright; known once a preview was made.
  * @property {string | null} sha256 Of the original; computed before the first request.
  * @property {string} stage A value of `Stage`.
  * @property {number} attempts Failed attempts in the current stage.
@@ -87,7 +88,17 @@ export const needsCredit = record => !record.photoId && !record.mayBeOnServer;
 export const isAwaitingServer = record =>
   !record.isHalted &&
   (record.stage === Stage.ORIGINAL_SENT ||
-    (record.stage === Stage.PROXY_SENT && record.serverStatus === 'processing'));
+    (record.stage === Stage.PROXY_SENT &&
+      record.serverStatus === 'processing'));
+
+export const isOrphaned = record =>
+  record.isHalted && record.error === 'event_not_found';
+
+export const isRetryable = record =>
+  record.activity === 'backoff' ||
+  (record.isHalted &&
+    !isOrphaned(record) &&
+    !SKIP_CODES.includes(record.error));
 
 /** `serverStatus` is set only once the server's photo is known to be this one. */
 export const canSendVisibility = record =>

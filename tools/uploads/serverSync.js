@@ -116,7 +116,10 @@ const sendPhotoVisibility = async ({api, photos}, {id, photoId, isHidden}) => {
     isDeleted = true;
   }
   const record = photos.get(id);
-  if (canSendVisibility(record) && (isDeleted || record.isHidden === isHidden)) {
+  if (
+    canSendVisibility(record) &&
+    (isDeleted || record.isHidden === isHidden)
+  ) {
     photos.update(id, {hasUnsentVisibility: false});
   }
 };

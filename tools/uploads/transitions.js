@@ -33,7 +33,8 @@ export const applyServerPhoto = (record, photo, cursor) => {
     return {...changes, stage: Stage.PROXY_SENT, error: null};
   }
   if (photo.status === 'ready') {
-    const isRepeat = record.error === 'duplicate_photo' && !record.mayBeOnServer;
+    const isRepeat =
+      record.error === 'duplicate_photo' && !record.mayBeOnServer;
     return {...changes, ...finishPhoto(isRepeat ? 'duplicate_photo' : null)};
   }
   if (photo.status === 'failed') {

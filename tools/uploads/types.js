@@ -83,6 +83,7 @@
  * @property {string | null} error
  * @property {boolean} isHalted
  * @property {boolean} isHidden
+ * @property {boolean} canRetry
  * @property {boolean} isAwaitingRetry
  * @property {string | null} thumbnailUri
  */

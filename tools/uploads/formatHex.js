@@ -1,0 +1,5 @@
+/** @param {ArrayBuffer} buffer */
+export const formatHex = buffer =>
+  Array.from(new Uint8Array(buffer), byte =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
