@@ -9,7 +9,7 @@ from uuid import UUID
 import numpy as np
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, undefer
 
 from shutterbeam.faces.engine import MODEL_NAME
 from shutterbeam.faces.engine.runtime import FloatArray
@@ -90,13 +90,18 @@ def match_photo(
 def expand_short_queries(database: Session, guest_face_ids: list[UUID]) -> None:
     """Expand the queries of guests who searched before enough photos of them existed."""
     guest_faces = database.scalars(
-        select(GuestFace).where(
-            GuestFace.id.in_(guest_face_ids), GuestFace.expansion_count < MAX_EXPANSION_FACES
-        )
+        select(GuestFace)
+        .where(GuestFace.id.in_(guest_face_ids), GuestFace.expansion_count < MAX_EXPANSION_FACES)
+        .options(undefer(GuestFace.selfie_embedding))
     ).all()
     for guest_face in guest_faces:
-        photo_ids = select(FaceMatch.photo_id).where(FaceMatch.guest_face_id == guest_face.id)
-        match_guest(database, guest_face, load_matrix(database, PhotoFace.photo_id.in_(photo_ids)))
+        rebuild_query(database, guest_face)
+
+
+def rebuild_query(database: Session, guest_face: GuestFace) -> None:
+    """Rebuild the guest's queries from the photos matched so far, without the event's matrix."""
+    photo_ids = select(FaceMatch.photo_id).where(FaceMatch.guest_face_id == guest_face.id)
+    match_guest(database, guest_face, load_matrix(database, PhotoFace.photo_id.in_(photo_ids)))
 
 
 def score_faces(embeddings: FloatArray, queries: FloatArray) -> FloatArray:

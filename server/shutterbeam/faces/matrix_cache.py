@@ -31,9 +31,11 @@ EVICTION_INTERVAL_SECONDS = 5
 
 
 class MatrixCache:
-    def __init__(self, max_bytes: int = MAX_CACHE_BYTES) -> None:
+    def __init__(
+        self, max_bytes: int = MAX_CACHE_BYTES, idle_timeout_seconds: float = IDLE_TIMEOUT_SECONDS
+    ) -> None:
         self._matrices: TTLCache[UUID, FaceMatrix] = TTLCache(
-            max_bytes, IDLE_TIMEOUT_SECONDS, getsizeof=lambda matrix: matrix.embeddings.nbytes
+            max_bytes, idle_timeout_seconds, getsizeof=lambda matrix: matrix.embeddings.nbytes
         )
         # Also held while loading, so that simultaneous searches load an event once.
         self._lock = Lock()

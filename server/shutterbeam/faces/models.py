@@ -110,3 +110,7 @@ class FaceSearch(Record):
     __tablename__ = "face_searches"
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), index=True)
+
+
+# The tables to delete from when an event's search closes. Matches cascade from guest faces.
+FACE_DATA_MODELS = (FaceIndexJob, GuestFace, PhotoFace)

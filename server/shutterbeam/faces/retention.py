@@ -9,12 +9,12 @@ from sqlalchemy.orm import Session
 
 from shutterbeam.core.database import get_current_time
 from shutterbeam.core.live import publish_event_change
+from shutterbeam.events.errors import EventNotFoundError
 from shutterbeam.events.models import Event
-from shutterbeam.faces.models import FaceIndexJob, GuestFace, PhotoFace
+from shutterbeam.events.service import lock_event
+from shutterbeam.faces.models import FACE_DATA_MODELS
 
 RETENTION_DAYS = 30
-# Matches are deleted with their guest face.
-FACE_DATA_MODELS = (FaceIndexJob, GuestFace, PhotoFace)
 
 
 class SearchState(StrEnum):
@@ -46,10 +46,10 @@ def lock_open_event(database: Session, event_id: UUID) -> bool:
     Every write of face data holds this lock. That orders a search against the indexing of a
     photo, so neither misses the other, and orders both against a deletion.
     """
-    event = database.get(
-        Event, event_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    return event is not None and is_search_open(event)
+    try:
+        return is_search_open(lock_event(database, event_id))
+    except EventNotFoundError:
+        return False
 
 
 def delete_face_data_unless_open(database: Session, event_id: UUID) -> None:

@@ -20,7 +20,7 @@ from shutterbeam.faces.errors import (
     MatchNotFoundError,
     NoFaceError,
 )
-from shutterbeam.faces.matching import match_guest
+from shutterbeam.faces.matching import match_guest, rebuild_query
 from shutterbeam.faces.matrix_cache import matrix_cache
 from shutterbeam.faces.models import FaceMatch, FaceSearch, GuestFace, MatchDecision
 from shutterbeam.faces.results import (
@@ -132,11 +132,16 @@ def find_guest_face(
 
 def confirm_match(database: Session, event: Event, guest_face: GuestFace, photo_id: UUID) -> None:
     record_decision(database, event, guest_face, photo_id, MatchDecision.CONFIRMED)
+    database.commit()
     announce_matches(event.id)
 
 
 def reject_match(database: Session, event: Event, guest_face: GuestFace, photo_id: UUID) -> None:
     record_decision(database, event, guest_face, photo_id, MatchDecision.REJECTED)
+    # The rejected photo may have been used to expand the query.
+    if guest_face.model_name == MODEL_NAME:
+        rebuild_query(database, guest_face)
+    database.commit()
 
 
 def delete_guest_face(database: Session, guest_face: GuestFace) -> None:
@@ -193,4 +198,3 @@ def record_decision(
     if match is None:
         raise MatchNotFoundError(f"Photo {photo_id} is not among this guest's matches")
     match.decision = decision
-    database.commit()

@@ -19,9 +19,12 @@ from shutterbeam.faces.engine.runtime import (
 MIN_SCORE = 0.9
 # A box that shares this fraction of the smaller area with a better box is the same face.
 MAX_OVERLAP = 0.5
-# The largest anchor is 256 px, so close-ups need a pass at this size, with a border.
-CLOSE_UP_LONG_EDGE = 224
-CLOSE_UP_BORDER = 48
+# A face taller than the largest anchor is a close-up, which needs the coarse pass.
+LARGEST_ANCHOR_SIZE = 256
+MIN_CLOSE_UP_SCORE = 0.98
+COARSE_LONG_EDGE = 160
+# Gives a face that fills the frame the surroundings that the detector expects.
+COARSE_BORDER = 48
 BORDER_COLOR = (127, 127, 127)
 
 CENTER_VARIANCE = 0.1
@@ -40,7 +43,7 @@ FEATURE_MAPS = (
     FeatureMap("320", "334", 8, (10, 16, 24)),
     FeatureMap("366", "380", 16, (32, 48)),
     FeatureMap("406", "420", 32, (64, 96)),
-    FeatureMap("438", "450", 64, (128, 192, 256)),
+    FeatureMap("438", "450", 64, (128, 192, LARGEST_ANCHOR_SIZE)),
 )
 
 
@@ -63,14 +66,20 @@ def detect_faces(image: Image.Image, long_edge: int, min_width: int) -> list[Fac
     `long_edge` is the size of the fine pass, which finds faces of about 12 px at that size.
     """
     fine_image = reduce_image(image, long_edge)
-    coarse_image = reduce_image(fine_image, CLOSE_UP_LONG_EDGE)
-    boxes = [
-        *detect_at_scale(fine_image, scale=image.width / fine_image.width, border=0),
-        *detect_at_scale(
-            coarse_image, scale=image.width / coarse_image.width, border=CLOSE_UP_BORDER
-        ),
+    coarse_image = reduce_image(fine_image, COARSE_LONG_EDGE)
+    fine_scale = max(image.size) / max(fine_image.size)
+    coarse_scale = max(image.size) / max(coarse_image.size)
+    fine_boxes = detect_at_scale(fine_image, scale=fine_scale, border=0)
+    coarse_boxes = detect_at_scale(coarse_image, scale=coarse_scale, border=COARSE_BORDER)
+
+    # The fine pass is more precise, but it reports parts of a close-up as faces.
+    close_ups = [
+        box
+        for box in coarse_boxes
+        if box.height > LARGEST_ANCHOR_SIZE * fine_scale and box.score >= MIN_CLOSE_UP_SCORE
     ]
-    distinct_boxes = suppress_overlaps([box for box in boxes if box.width >= min_width])
+    boxes = [box for box in close_ups + fine_boxes + coarse_boxes if box.width >= min_width]
+    distinct_boxes = suppress_overlaps(boxes)
     return sorted(distinct_boxes, key=lambda box: box.area, reverse=True)
 
 
@@ -100,19 +109,20 @@ def reduce_image(image: Image.Image, long_edge: int) -> Image.Image:
 
 
 def detect_at_scale(image: Image.Image, *, scale: float, border: int) -> list[FaceBox]:
-    """Detect in `image` padded by `border` px, and multiply the coordinates by `scale`."""
+    """Detect in `image` padded by `border` px. Boxes are multiplied by `scale`, best first."""
     pixels = np.asarray(ImageOps.expand(image, border, BORDER_COLOR))
     channels = pixels.transpose(2, 0, 1).astype(np.float32, order="C")
     channels -= 127
     channels /= 128
     outputs = run_model(load_detector(), channels)
-    return [
+    boxes = [
         FaceBox((x - border) * scale, (y - border) * scale, width * scale, height * scale, score)
         for feature_map, logits, offsets in zip(
             FEATURE_MAPS, outputs[::2], outputs[1::2], strict=True
         )
         for x, y, width, height, score in decode_boxes(feature_map, logits, offsets).tolist()
     ]
+    return sorted(boxes, key=lambda box: box.score, reverse=True)
 
 
 def decode_boxes(feature_map: FeatureMap, logits: FloatArray, offsets: FloatArray) -> FloatArray:
@@ -132,9 +142,9 @@ def decode_boxes(feature_map: FeatureMap, logits: FloatArray, offsets: FloatArra
 
 
 def suppress_overlaps(boxes: list[FaceBox]) -> list[FaceBox]:
-    """Non-maximum suppression."""
+    """Drop each box that overlaps an earlier one (non-maximum suppression)."""
     kept_boxes: list[FaceBox] = []
-    for box in sorted(boxes, key=lambda box: box.score, reverse=True):
+    for box in boxes:
         if all(measure_overlap(box, kept_box) < MAX_OVERLAP for kept_box in kept_boxes):
             kept_boxes.append(box)
     return kept_boxes
