@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from shutterbeam.accounts.locking import lock_user
 from shutterbeam.accounts.models import User
+from shutterbeam.accounts.notices import enqueue_notice
 from shutterbeam.core.deletions import schedule_deletion
 from shutterbeam.core.live import publish_event_change
 from shutterbeam.core.tasks import BULK_QUEUE, enqueue_task
@@ -30,4 +31,4 @@ def delete_account(database: Session, user_id: UUID) -> None:
         publish_event_change(event_id, "event")
     if user.apple_refresh_token:
         enqueue_task("accounts.revoke_apple_token", user.apple_refresh_token, queue=BULK_QUEUE)
-    enqueue_task("accounts.send_deletion_notice", user.email, user.language, queue=BULK_QUEUE)
+    enqueue_notice("account-deleted", user.email, user.language)

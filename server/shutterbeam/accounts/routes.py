@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from shutterbeam.accounts import service
+from shutterbeam.accounts import pages, service
 from shutterbeam.accounts.deletion import delete_account
 from shutterbeam.accounts.dependencies import ClientAddress, CurrentCaller, CurrentUser
 from shutterbeam.accounts.errors import (
@@ -12,6 +12,7 @@ from shutterbeam.accounts.errors import (
 from shutterbeam.accounts.models import LinkPurpose, SignInMethod, User
 from shutterbeam.accounts.schemas import (
     AccountDeletion,
+    CodeLogin,
     MailRequest,
     PasswordChange,
     PasswordLogin,
@@ -22,11 +23,15 @@ from shutterbeam.accounts.schemas import (
 )
 from shutterbeam.accounts.sessions import end_session
 from shutterbeam.accounts.settings import get_account_settings
+from shutterbeam.accounts.social import routes as social_routes
+from shutterbeam.accounts.social.flow import log_in_with_code
 from shutterbeam.core.database import Database
 from shutterbeam.core.errors import RateLimitedError, describe_errors
 from shutterbeam.core.rate_limits import enforce_rate_limit
 
 router = APIRouter(tags=["accounts"])
+router.include_router(social_routes.router)
+router.include_router(pages.router)
 
 
 @router.post(
@@ -43,8 +48,12 @@ def register_user(
     "/auth/login",
     responses=describe_errors(InvalidCredentialsError, SocialSignInError, RateLimitedError),
 )
-def log_in(login: PasswordLogin, address: ClientAddress, database: Database) -> SignInResult:
+def log_in(
+    login: PasswordLogin | CodeLogin, address: ClientAddress, database: Database
+) -> SignInResult:
     enforce_rate_limit(get_account_settings().login_address_limit, "login", address)
+    if isinstance(login, CodeLogin):
+        return log_in_with_code(database, login)
     return service.log_in_with_password(database, login)
 
 

@@ -21,6 +21,7 @@ from shutterbeam.accounts.models import (
     User,
     format_auth_subject,
 )
+from shutterbeam.accounts.notices import enqueue_notice
 from shutterbeam.accounts.passwords import hash_password, verify_password
 from shutterbeam.accounts.schemas import (
     PasswordChange,
@@ -112,7 +113,8 @@ def delete_links(database: Session, user_id: UUID, *purposes: LinkPurpose) -> No
 
 def update_profile(database: Session, user: User, update: ProfileUpdate) -> User:
     """For an account with a password, the contact address is also the sign-in address."""
-    new_email = update.email if update.email != user.email else None
+    previous_email = user.email
+    new_email = update.email if update.email != previous_email else None
     if new_email:
         if user.sign_in_method is SignInMethod.EMAIL:
             confirm_password(user, update.current_password)
@@ -131,6 +133,7 @@ def update_profile(database: Session, user: User, update: ProfileUpdate) -> User
     database.commit()
     if new_email:
         enqueue_verification_mail(user)
+        enqueue_notice("email-changed", previous_email, user.language)
     return user
 
 
@@ -141,10 +144,6 @@ def replace_password(database: Session, user: User, password_hash: str) -> None:
     delete_links(database, user.id, LinkPurpose.RESET_PASSWORD)
 
 
-def enqueue_password_notice(user: User) -> None:
-    enqueue_task("accounts.send_password_notice", user.id, queue=BULK_QUEUE)
-
-
 def change_password(database: Session, user: User, change: PasswordChange) -> SignInResult:
     """Return a new token for the calling device; every earlier token stops working."""
     confirm_password(user, change.current_password)
@@ -152,7 +151,7 @@ def change_password(database: Session, user: User, change: PasswordChange) -> Si
     user = lock_user(database, user.id)
     replace_password(database, user, password_hash)
     result = sign_in_user(database, user)
-    enqueue_password_notice(user)
+    enqueue_notice("password-changed", user.email, user.language)
     return result
 
 
@@ -161,7 +160,7 @@ def reset_password(database: Session, token: str, new_password: str) -> None:
     replace_password(database, user, hash_password(new_password))
     user.is_email_verified = True
     database.commit()
-    enqueue_password_notice(user)
+    enqueue_notice("password-changed", user.email, user.language)
 
 
 def verify_email(database: Session, token: str) -> None:

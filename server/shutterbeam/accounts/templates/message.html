@@ -1,0 +1,3 @@
+{% extends 'page.html' %}
+
+{% block icon %}{{ 'checkmark' if is_success else 'alert' }}{% endblock %}

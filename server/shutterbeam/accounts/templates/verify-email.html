@@ -1,0 +1,3 @@
+{% extends 'link-form.html' %}
+
+{% block icon %}shield{% endblock %}
