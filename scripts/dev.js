@@ -27,14 +27,18 @@ const startExpo = apiUrl => {
     process.env.DEV_HOST ? '--lan' : '--localhost',
   ];
   superviseChild(
-    spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
-      stdio: 'inherit',
-      env: {
-        ...process.env,
-        EXPO_PUBLIC_API_URL: apiUrl,
-        REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
+    spawn(
+      process.execPath,
+      [require.resolve('expo/bin/cli'), ...expoArguments],
+      {
+        stdio: 'inherit',
+        env: {
+          ...process.env,
+          EXPO_PUBLIC_API_URL: apiUrl,
+          REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
+        },
       },
-    }),
+    ),
   );
 };
 

@@ -16,6 +16,7 @@ from shutterbeam.core.body_limit import BodyLimitMiddleware
 from shutterbeam.core.error_handlers import add_error_handlers
 from shutterbeam.core.errors import InvalidRequestError, describe_errors
 from shutterbeam.core.health import router as health_router
+from shutterbeam.core.logs import RequestLogMiddleware, configure_logging
 from shutterbeam.credits.routes import router as credits_router
 from shutterbeam.events.routes import router as events_router
 from shutterbeam.faces.routes import router as faces_router
@@ -52,7 +53,8 @@ THREAD_LIMIT = 1000
 
 
 @asynccontextmanager
-async def raise_thread_limit(_app: FastAPI) -> AsyncIterator[None]:
+async def prepare_process(_app: FastAPI) -> AsyncIterator[None]:
+    configure_logging()
     current_default_thread_limiter().total_tokens = THREAD_LIMIT
     yield
 
@@ -61,7 +63,7 @@ def create_app() -> FastAPI:
     app = FastAPI(
         title="Shutterbeam",
         version="0.1.0",
-        lifespan=raise_thread_limit,
+        lifespan=prepare_process,
         responses=describe_errors(InvalidRequestError),
         generate_unique_id_function=lambda route: route.name,
         # The documentation pages load their scripts from a CDN.
@@ -75,6 +77,7 @@ def create_app() -> FastAPI:
         compresslevel=5,
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "image/heic"),
     )
+    app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

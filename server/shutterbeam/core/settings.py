@@ -2,6 +2,7 @@
 
 from functools import cache
 from pathlib import Path
+from typing import Literal
 
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -23,6 +24,7 @@ class Settings(BaseSettings):
     s3_secret_access_key: SecretStr
     secret_key: SecretStr
     public_base_url: str = Field(pattern=r"^https?://")
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     assets_directory: Path = Path(__file__).parents[2] / "assets"
 
     @field_validator("secret_key")

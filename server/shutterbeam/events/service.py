@@ -18,6 +18,7 @@ from shutterbeam.events.errors import (
 )
 from shutterbeam.events.models import AccessMode, Event, EventStatus, generate_link_secret
 from shutterbeam.events.schemas import EventCreate, EventUpdate
+from shutterbeam.faces.models import FACE_DATA_MODELS
 from shutterbeam.photos.models import Photo
 from shutterbeam.presets.models import Preset
 
@@ -66,6 +67,9 @@ def update_event(database: Session, event_id: UUID, changes: EventUpdate) -> Eve
     elif changes.is_archived is False:
         event.status = EventStatus.ACTIVE if event.revision > 0 else EventStatus.DRAFT
     check_access_settings(event)
+    if not event.face_search_enabled:
+        for model in FACE_DATA_MODELS:
+            database.execute(delete(model).where(model.event_id == event.id))
     database.commit()
 
     publish_event_change(event.id, "event")

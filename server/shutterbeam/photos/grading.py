@@ -91,6 +91,7 @@ def finish_render(claimed: Photo, error_code: str | None) -> None:
             publish_renditions(database, photo, claimed)
             if is_first_render:
                 photo.status = PhotoStatus.READY
+                photo.ready_at = get_current_time()
                 event.photo_count += 1
                 charge_photo(database, user, event.id, event.name, photo.id)
         elif is_first_render and not photo.needs_render:

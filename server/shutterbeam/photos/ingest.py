@@ -124,8 +124,7 @@ def find_target(database: Session, event: Event, upload: Upload) -> Photo | None
             raise DuplicatePhotoError(tombstone.id, is_deleted=True)
     if upload.session_id:
         check_session(database, event, upload.session_id)
-    if count_available_credits(database, event.owner_id) <= 0:
-        raise InsufficientCreditsError("The credit balance does not cover another photo")
+    check_credits(database, event.owner_id)
     return photo
 
 
@@ -137,15 +136,16 @@ def check_session(database: Session, event: Event, session_id: UUID) -> None:
         raise UnknownSessionError(f"sessionId {session_id} belongs to another event")
 
 
-def count_available_credits(database: Session, user_id: UUID) -> int:
-    """Return the balance less one credit for each photo that is still processing."""
+def check_credits(database: Session, user_id: UUID) -> None:
+    """Raise unless the balance exceeds the number of photos that are still processing."""
     processing_count = (
         select(func.count())
         .where(Photo.owner_id == user_id, Photo.status == PhotoStatus.PROCESSING)
         .scalar_subquery()
     )
     query = select(User.credit_balance - processing_count).where(User.id == user_id)
-    return database.scalar(query) or 0
+    if (database.scalar(query) or 0) <= 0:
+        raise InsufficientCreditsError("The credit balance does not cover another photo")
 
 
 def start_processing(database: Session, event: Event, photo: Photo, upload: Upload) -> None:

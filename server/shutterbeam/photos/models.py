@@ -66,6 +66,7 @@ class Photo(PhotoIdentity, Record):
 
     status: Mapped[PhotoStatus]
     error: Mapped[str | None]
+    ready_at: Mapped[datetime | None] = mapped_column(index=True)
     is_hidden: Mapped[bool] = mapped_column(default=False)
     is_approved: Mapped[bool] = mapped_column(default=True)
 

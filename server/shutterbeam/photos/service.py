@@ -13,10 +13,13 @@ from shutterbeam.core.live import publish_event_change
 from shutterbeam.core.ownership import get_owned_record
 from shutterbeam.core.pagination import PageRequest, RecordPage, fetch_page
 from shutterbeam.core.tasks import enqueue_task
+from shutterbeam.credits.service import lock_user
 from shutterbeam.events.models import Event
 from shutterbeam.events.service import lock_event
 from shutterbeam.photos.changes import record_change
 from shutterbeam.photos.errors import PhotoNotFoundError
+from shutterbeam.photos.ingest import check_credits
+from shutterbeam.photos.leases import get_enqueue_deadline
 from shutterbeam.photos.models import Photo, PhotoStatus, PhotoTombstone
 from shutterbeam.photos.schemas import PhotoFilter, PhotoUpdate
 from shutterbeam.photos.visibility import IS_AWAITING_REVIEW
@@ -74,6 +77,23 @@ def update_photos(
     publish_event_change(event.id, "photos")
     if event.line_enabled:
         enqueue_task("line.deliver_matches", event.id)
+
+
+def retry_photo(database: Session, photo: Photo) -> None:
+    """Grade a failed photo again from its stored file. A photo in another status is unchanged."""
+    lock_user(database, photo.owner_id)
+    event, photos = lock_photos(database, photo.event_id, [photo.id])
+    if not photos or photo.status != PhotoStatus.FAILED:
+        return
+    check_credits(database, photo.owner_id)
+    photo.status = PhotoStatus.PROCESSING
+    photo.error = None
+    photo.attempts = 0
+    photo.needs_render = True
+    photo.lease_expires_at = get_enqueue_deadline()
+    record_change(event, photo)
+    database.commit()
+    enqueue_task("photos.grade_photo", photo.id)
 
 
 def delete_photos(database: Session, event_id: UUID, photo_ids: Sequence[UUID]) -> None:

@@ -1,7 +1,7 @@
 from collections import Counter
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import DateTime, func, select
 from sqlalchemy.orm import Session
 
 from shutterbeam.events.models import Event
@@ -46,16 +46,19 @@ def get_statistics(database: Session, event: Event) -> EventStatistics:
 
 
 def count_uploads_per_hour(database: Session, event: Event) -> list[HourlyUploads]:
-    interval_start = func.date_bin(INTERVAL, Photo.created_at, INTERVAL_ORIGIN).label("start")
+    interval_start = func.date_bin(
+        INTERVAL, Photo.created_at, INTERVAL_ORIGIN, type_=DateTime(timezone=True)
+    ).label("start")
     rows = database.execute(
-        select(interval_start, func.count())
+        select(interval_start, func.count().label("upload_count"))
         .where(Photo.event_id == event.id)
         .group_by(interval_start)
     )
     # The keys are in UTC, which tells apart the two hours that repeat when summer time ends.
     counts: Counter[datetime] = Counter()
-    for start, count in rows:
-        counts[start.astimezone(event.zone_info).replace(minute=0).astimezone(UTC)] += count
+    for row in rows:
+        local_hour = row.start.astimezone(event.zone_info).replace(minute=0)
+        counts[local_hour.astimezone(UTC)] += row.upload_count
     return [
         HourlyUploads(hour=hour.astimezone(event.zone_info), count=count)
         for hour, count in sorted(counts.items())

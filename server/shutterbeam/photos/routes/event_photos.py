@@ -91,7 +91,7 @@ def list_photos(
     An empty `since` starts at the event's first change. Filters do not apply to changes.
     """
     if since is not None:
-        changes = fetch_changes(database, event.id, int(since or 0))
+        changes = fetch_changes(database, event.id, int(since or 0), page.limit)
         return PhotoPage(
             items=[PhotoResponse.model_validate(photo) for photo in changes.photos],
             deleted_ids=changes.deleted_ids,

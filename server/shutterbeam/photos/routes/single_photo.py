@@ -6,7 +6,11 @@ from shutterbeam.core.downloads import create_attachment_header
 from shutterbeam.core.errors import ForbiddenError, describe_errors
 from shutterbeam.photos import service
 from shutterbeam.photos.dependencies import OwnedPhoto
-from shutterbeam.photos.errors import PhotoNotFoundError, RenditionNotFoundError
+from shutterbeam.photos.errors import (
+    InsufficientCreditsError,
+    PhotoNotFoundError,
+    RenditionNotFoundError,
+)
 from shutterbeam.photos.renditions import (
     Rendition,
     get_download_name,
@@ -28,6 +32,12 @@ def get_photo(photo: OwnedPhoto) -> PhotoResponse:
 @router.put("")
 def update_photo(changes: PhotoUpdate, photo: OwnedPhoto, database: Database) -> PhotoResponse:
     service.update_photos(database, photo.event_id, [photo.id], changes)
+    return PhotoResponse.model_validate(photo)
+
+
+@router.post("/retry", status_code=202, responses=describe_errors(InsufficientCreditsError))
+def retry_photo(photo: OwnedPhoto, database: Database) -> PhotoResponse:
+    service.retry_photo(database, photo)
     return PhotoResponse.model_validate(photo)
 
 

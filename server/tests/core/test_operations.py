@@ -1,0 +1,54 @@
+import json
+import logging
+
+import pytest
+from pydantic import ValidationError
+
+from shutterbeam.core.body_limit import MAX_BODY_BYTES
+from shutterbeam.core.logs import create_json_formatter
+from shutterbeam.core.settings import Settings
+from shutterbeam.metrics import create_registry
+
+
+@pytest.fixture
+def read_last_log_entry(caplog):
+    caplog.set_level(logging.INFO, "shutterbeam.requests")
+    caplog.handler.setFormatter(create_json_formatter())
+    return lambda: json.loads(caplog.text.splitlines()[-1])
+
+
+def test_readiness_succeeds_when_all_dependencies_respond(client):
+    assert client.get("/health/ready").status_code == 204
+
+
+def test_request_log_has_the_id_of_the_response(client, read_last_log_entry):
+    response = client.get("/health/live")
+    assert read_last_log_entry()["request_id"] == response.headers["X-Request-Id"]
+
+
+def test_request_log_omits_the_share_slug(client, event, read_last_log_entry):
+    client.get(f"{event['shareUrl']}/photos")
+    assert read_last_log_entry()["route"] == "/e/{slug}/photos"
+
+
+def test_oversized_json_body_returns_413(account):
+    response = account.post("/events", json={"name": "x" * MAX_BODY_BYTES})
+    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
+
+
+@pytest.mark.parametrize("secret_key", ["short", "ab" * 32])
+def test_weak_secret_is_refused(stack, secret_key):
+    with pytest.raises(ValidationError, match="SECRET_KEY"):
+        Settings(secret_key=secret_key)
+
+
+def test_metrics_report_the_queue_depth(account, event):
+    account.run_tasks()
+    account.upload(event)
+    assert create_registry().get_sample_value("shutterbeam_queue_depth", {"queue": "live"}) == 1
+
+
+def test_metrics_report_the_time_to_ready(account, event):
+    account.add_photo(event)
+    name = "shutterbeam_time_to_ready_seconds"
+    assert create_registry().get_sample_value(name, {"quantile": "0.95"}) > 0
