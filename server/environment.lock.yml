@@ -223,7 +223,6 @@ dependencies:
   - yaml=0.2.5=hebe6cf0_3
   - yarl=1.24.5=py313h3dea7bd_0
   - zipp=4.1.1=pyh5ded981_0
-  - zipstream-new=1.1.8=pyhd8ed1ab_0
   - zlib-ng=2.3.3=hce19668_1
   - zstd=1.5.7=hb78ec9c_7
 

@@ -35,6 +35,8 @@ dependencies:
   - python-jose
   - python-multipart
   - redis-py<6.5
+  - requests
+  - rich
   - segno
   - sqlalchemy
   - structlog
@@ -42,4 +44,3 @@ dependencies:
   - uvicorn
   - uvloop
   - websockets
-  - zipstream-new

@@ -87,10 +87,8 @@ class Stack:
         ]
 
     def create_commands(self) -> dict[str, list[str]]:
-        worker = [
-            *(sys.executable, "-m", "celery", "--quiet", "--app", "shutterbeam.worker", "worker"),
-            *("--without-gossip", "--without-mingle", "--without-heartbeat"),
-        ]
+        celery = [sys.executable, "-m", "celery", "--quiet", "--app", "shutterbeam.worker"]
+        worker = [*celery, "worker", "--without-gossip", "--without-mingle", "--without-heartbeat"]
         return {
             "redis": [
                 *(str(BIN_DIRECTORY / "redis-server"), "--bind", LOOPBACK),
@@ -106,10 +104,8 @@ class Stack:
             ),
             "api": self.create_api_command("dev.main:create_dev_app", self.ports.api),
             "live_worker": [*worker, "--queues", "live", "--concurrency", "2"],
-            "bulk_worker": [
-                *("nice", "-n", "19", *worker, "--queues", "bulk", "--concurrency", "1"),
-                *("--beat", "--schedule", str(self.data_directory / "beat-schedule")),
-            ],
+            "bulk_worker": ["nice", "-n", "19", *worker, "--queues", "bulk", "--concurrency", "1"],
+            "beat": [*celery, "beat", "--schedule", str(self.data_directory / "beat-schedule")],
         }
 
     def start_process(self, name: str) -> None:

@@ -16,7 +16,7 @@ from shutterbeam.core.body_limit import BodyLimitMiddleware
 from shutterbeam.core.error_handlers import add_error_handlers
 from shutterbeam.core.errors import InvalidRequestError, describe_errors
 from shutterbeam.core.health import router as health_router
-from shutterbeam.core.logs import RequestLogMiddleware, configure_logging
+from shutterbeam.core.logs import RequestLogMiddleware
 from shutterbeam.credits.routes import router as credits_router
 from shutterbeam.events.routes import router as events_router
 from shutterbeam.faces.routes import router as faces_router
@@ -27,6 +27,7 @@ from shutterbeam.notifications.routes import router as notifications_router
 from shutterbeam.photos.routes import router as photos_router
 from shutterbeam.presets.routes import router as presets_router
 from shutterbeam.slideshows.routes import router as slideshows_router
+from shutterbeam.startup import prepare_process
 from shutterbeam.statistics.routes import router as statistics_router
 
 ROUTERS = [
@@ -53,8 +54,8 @@ THREAD_LIMIT = 1000
 
 
 @asynccontextmanager
-async def prepare_process(_app: FastAPI) -> AsyncIterator[None]:
-    configure_logging()
+async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+    prepare_process()
     current_default_thread_limiter().total_tokens = THREAD_LIMIT
     yield
 
@@ -63,7 +64,7 @@ def create_app() -> FastAPI:
     app = FastAPI(
         title="Shutterbeam",
         version="0.1.0",
-        lifespan=prepare_process,
+        lifespan=run_lifespan,
         responses=describe_errors(InvalidRequestError),
         generate_unique_id_function=lambda route: route.name,
         # The documentation pages load their scripts from a CDN.

@@ -2,13 +2,17 @@
 
 import unicodedata
 from datetime import UTC, datetime
+from functools import cache
 from typing import Annotated
+from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
+
+get_time_zone_names = cache(available_timezones)
 
 
 class Schema(BaseModel):
@@ -49,8 +53,15 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def check_time_zone(name: str) -> str:
+    if name not in get_time_zone_names():
+        raise ValueError("timeZone must be an IANA name such as Asia/Bangkok")
+    return name
+
+
 # Put these after the length constraints: Annotated[str, Field(max_length=80), SingleLine].
 SingleLine = BeforeValidator(normalize_line)
 MultiLine = BeforeValidator(normalize_text)
 
+TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]

@@ -1,22 +1,12 @@
 import datetime
 import unicodedata
-from functools import cache
 from typing import Annotated, Self
 from uuid import UUID
-from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, BeforeValidator, Field, model_validator
+from pydantic import BeforeValidator, Field, model_validator
 
-from shutterbeam.core.schemas import MAX_YEAR, MIN_YEAR, Schema, SingleLine
+from shutterbeam.core.schemas import MAX_YEAR, MIN_YEAR, Schema, SingleLine, TimeZoneName
 from shutterbeam.events.models import AccessMode, DownloadSize, EventStatus
-
-get_time_zone_names = cache(available_timezones)
-
-
-def check_time_zone(name: str) -> str:
-    if name not in get_time_zone_names():
-        raise ValueError("timeZone must be an IANA name such as Asia/Bangkok")
-    return name
 
 
 def normalize_pin(value: object) -> object:
@@ -31,7 +21,6 @@ EventName = Annotated[str, Field(min_length=1, max_length=80), SingleLine]
 EventDate = Annotated[
     datetime.date, Field(ge=datetime.date(MIN_YEAR, 1, 1), le=datetime.date(MAX_YEAR, 12, 31))
 ]
-TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
 Pin = Annotated[str, Field(pattern=r"^[0-9]{4,8}$"), BeforeValidator(normalize_pin)]
 
 

@@ -1,0 +1,51 @@
+# The server's processes. PostgreSQL, Redis and S3 are external; .env holds their addresses.
+x-process: &process
+  build: .
+  image: shutterbeam
+  env_file: .env
+  restart: unless-stopped
+  stop_grace_period: 60s
+  depends_on:
+    migrate:
+      condition: service_completed_successfully
+
+services:
+  migrate:
+    <<: *process
+    command: alembic upgrade head
+    restart: 'no'
+    depends_on: {}
+
+  api:
+    <<: *process
+    # Only the TLS proxy on this host reaches the port, so its X-Forwarded-For is trusted.
+    command: >
+      uvicorn --factory shutterbeam.main:create_app --host 0.0.0.0 --port 8000 --workers 2
+      --forwarded-allow-ips '*' --ws-per-message-deflate false --ws-max-size 4096
+      --timeout-graceful-shutdown 50
+    ports:
+      - 127.0.0.1:8000:8000
+
+  live-worker:
+    <<: *process
+    command: celery --app shutterbeam.worker worker --queues live
+
+  bulk-worker:
+    <<: *process
+    command: celery --app shutterbeam.worker worker --queues bulk --concurrency 2
+    cpu_shares: 64
+
+  beat:
+    <<: *process
+    command: celery --app shutterbeam.worker beat --schedule /var/lib/shutterbeam/beat-schedule
+    volumes:
+      - state:/var/lib/shutterbeam
+
+  metrics:
+    <<: *process
+    command: python -m shutterbeam.metrics --host 0.0.0.0
+    ports:
+      - 127.0.0.1:9100:9100
+
+volumes:
+  state:

@@ -1,0 +1,16 @@
+"""What the API and the workers do before they accept work."""
+
+from shutterbeam.accounts.settings import get_account_settings
+from shutterbeam.core.logs import configure_logging
+from shutterbeam.core.mail import get_mail_settings
+from shutterbeam.core.settings import get_settings
+from shutterbeam.credits.settings import get_credit_settings
+
+SETTINGS_LOADERS = [get_settings, get_mail_settings, get_account_settings, get_credit_settings]
+
+
+def prepare_process() -> None:
+    """Raise if a setting is missing or invalid, so that a bad deployment fails at its start."""
+    for load_settings in SETTINGS_LOADERS:
+        load_settings()
+    configure_logging()
