@@ -1,23 +1,24 @@
+const fs = require('node:fs');
 const path = require('node:path');
 
 const esbuild = require('esbuild');
 
 const rootDirectory = path.resolve(__dirname, '..');
+const pagesDirectory = path.join(
+  rootDirectory,
+  'server/shutterbeam/guests/web/pages',
+);
 
 /**
  * Bundles each script and style sheet in guests/web/pages, with the npm
  * libraries, icons and font that it imports, into `outputDirectory`.
  */
-const buildGuestPages = outputDirectory =>
+const buildGuestPages = outputDirectory => {
   esbuild.buildSync({
-    absWorkingDir: path.join(
-      rootDirectory,
-      'server/shutterbeam/guests/web/pages',
-    ),
+    absWorkingDir: pagesDirectory,
     entryPoints: ['./*.js', './*.css'],
     outdir: outputDirectory,
     bundle: true,
-    splitting: true,
     minify: true,
     format: 'esm',
     // Safari 15.4 and Firefox 98 are the first versions with <dialog>.
@@ -28,5 +29,10 @@ const buildGuestPages = outputDirectory =>
     // base.html preloads the font by name.
     assetNames: '[name]',
   });
+  fs.copyFileSync(
+    path.join(pagesDirectory, 'favicon.svg'),
+    path.join(outputDirectory, 'favicon.svg'),
+  );
+};
 
 module.exports = {buildGuestPages};

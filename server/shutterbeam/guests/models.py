@@ -1,9 +1,10 @@
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shutterbeam.core.database import Record
+from shutterbeam.photos.models import Photo
 
 
 class GuestVisit(Record):
@@ -26,3 +27,5 @@ class RemovalRequest(Record):
     photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"))
     visitor_id: Mapped[UUID]
     reason: Mapped[str]
+
+    photo: Mapped[Photo] = relationship(lazy="raise")

@@ -2,7 +2,7 @@ import {pageData, t} from './page';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 // After these errors the page itself is out of date, and its reload shows why.
-const ACCESS_ERROR_CODES = ['event_not_available', 'pin_required'];
+const ACCESS_ERROR_CODES = ['event_not_available', 'pin_not_entered'];
 
 export class RequestError extends Error {
   constructor(code) {

@@ -2,7 +2,7 @@ import {bindActions, getElement, showState} from '../common/dom';
 import {requestEvent} from '../common/http';
 import {pageData} from '../common/page';
 import PhotoPanel from './PhotoPanel';
-import {scrollToPanelStart} from './tabs';
+import {selectTab} from './tabs';
 import {
   addHours,
   getFilterParameters,
@@ -60,7 +60,7 @@ export const startAllPhotos = () => {
   };
 
   const reload = () => {
-    scrollToPanelStart();
+    selectTab('all');
     paging = {cursor: null, status: 'idle'};
     panel.list.reset(matchesFilter);
     loadNextPage();
@@ -77,5 +77,5 @@ export const startAllPhotos = () => {
   initializeTimeFilter(reload);
   panel.list.appendPage(pageData.firstPage);
   render();
-  return {panel, applyChanges, reload, retry};
+  return {panel, applyChanges, retry};
 };

@@ -1,9 +1,13 @@
 import {language} from '../common/page';
 
+// A regional variant such as en-GB decides the order of dates and the clock.
+const locale =
+  navigator.languages.find(tag => tag.startsWith(language)) ?? language;
+
 // The server sends ISO times in the event's time zone. Their date and time are
 // shown as written, whatever the time zone of the guest's device.
 const createFormatter = options => {
-  const format = new Intl.DateTimeFormat(language, {
+  const format = new Intl.DateTimeFormat(locale, {
     ...options,
     timeZone: 'UTC',
   });

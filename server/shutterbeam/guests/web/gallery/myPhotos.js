@@ -33,8 +33,8 @@ export const startMyPhotos = onGuestChange => {
       ? formatCount('mine.count', matches.length)
       : t('mine.none_title');
     getElement('download-mine')?.toggleAttribute('hidden', !matches.length);
-    getElement('find-label').textContent = t(
-      results ? 'mine.show' : 'search.title',
+    getElement('find-label')?.replaceChildren(
+      t(results ? 'mine.show' : 'search.title'),
     );
     renderCandidates(results?.candidates ?? [], answerMatch);
     showState(element, getState());
@@ -63,7 +63,7 @@ export const startMyPhotos = onGuestChange => {
       }
     } catch (error) {
       // After any other error, the socket's next message starts another refresh.
-      if (error.code === 'face_search_required') {
+      if (error.code === 'guest_face_not_found') {
         setResults(null);
       }
     }

@@ -4,7 +4,7 @@ const tabs = [...document.querySelectorAll('[role=tab]')];
 const getPanel = tab => getElement(tab.getAttribute('aria-controls'));
 
 /** Scrolls up to the first row of the visible panel, if that is above the screen. */
-export const scrollToPanelStart = () => {
+const scrollToPanelStart = () => {
   const {top} = getElement('photos').getBoundingClientRect();
   window.scrollBy(0, Math.min(top, 0));
 };
@@ -17,9 +17,6 @@ export const selectTab = name => {
     tab.setAttribute('aria-selected', isSelected);
     tab.tabIndex = isSelected ? 0 : -1;
     getPanel(tab).hidden = !isSelected;
-  }
-  for (const tool of document.querySelectorAll('[data-for-tab]')) {
-    tool.hidden = tool.dataset.forTab !== name;
   }
 };
 

@@ -24,8 +24,9 @@ bindActions(document.body, {
 
 // Either tab can be absent, depending on the event's settings.
 const allPhotos = pageData.firstPage && startAllPhotos();
-const myPhotos =
-  pageData.isSearchOpen ? startMyPhotos(() => socket.reconnect()) : null;
+const myPhotos = pageData.isSearchOpen
+  ? startMyPhotos(() => socket.reconnect())
+  : null;
 
 const messageHandlers = {
   photos: changes => {
@@ -33,7 +34,7 @@ const messageHandlers = {
     allPhotos?.applyChanges(changes);
     myPhotos?.removePhotos(changes.removedIds);
   },
-  reset: () => allPhotos?.reload(),
+  reset: () => location.reload(),
   matches: () => myPhotos?.refresh(),
   summary: summary => {
     renderSummary(summary);

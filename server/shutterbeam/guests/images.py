@@ -1,0 +1,69 @@
+"""The images that guest pages display, and the in-process cache of the small ones."""
+
+import asyncio
+from enum import StrEnum
+from io import BytesIO
+
+from cachetools import TTLCache
+from fastapi.concurrency import run_in_threadpool
+
+from shutterbeam.imaging import decode_image
+from shutterbeam.photos.models import Photo
+from shutterbeam.photos.renditions import Rendition, read_rendition
+
+# This also bounds how long a deleted photo's thumbnail stays in memory.
+CACHE_SECONDS = 15 * 60
+COVER_QUALITY = 62
+
+
+class ImageName(StrEnum):
+    THUMBNAIL = "thumbnail"
+    GRADED = "graded"
+    COVER_SMALL = "cover_small"
+    COVER_LARGE = "cover_large"
+
+
+# The cover decides how soon the page looks loaded, so it is a lighter copy of `graded`.
+COVER_LONG_EDGES = {ImageName.COVER_SMALL: 1100, ImageName.COVER_LARGE: 1700}
+
+
+def get_media_type(image_name: ImageName) -> str:
+    return "image/webp" if image_name in COVER_LONG_EDGES else "image/jpeg"
+
+
+def load_image(photo: Photo, image_name: ImageName) -> bytes:
+    if image_name not in COVER_LONG_EDGES:
+        return read_rendition(photo, image_name)
+    cover = decode_image(read_rendition(photo, Rendition.GRADED), COVER_LONG_EDGES[image_name])
+    output = BytesIO()
+    cover.save(output, "WEBP", quality=COVER_QUALITY)
+    return output.getvalue()
+
+
+class ImageCache:
+    """Holds recent thumbnails and covers. It knows nothing of access; the caller checks that."""
+
+    def __init__(self, max_bytes: int) -> None:
+        self.images: TTLCache[str, bytes] = TTLCache(max_bytes, CACHE_SECONDS, getsizeof=len)
+        self.loading_tasks: dict[str, asyncio.Task[bytes]] = {}
+
+    async def read(self, photo: Photo, image_name: ImageName) -> bytes:
+        """Concurrent requests for one image share one read from storage."""
+        # A regrade changes the key, so an entry is never stale.
+        key = photo.get_rendition_key(image_name)
+        image = self.images.get(key)
+        if image is not None:
+            return image
+        if key not in self.loading_tasks:
+            self.loading_tasks[key] = asyncio.create_task(self.load(key, photo, image_name))
+        return await asyncio.shield(self.loading_tasks[key])
+
+    async def load(self, key: str, photo: Photo, image_name: ImageName) -> bytes:
+        try:
+            image = await run_in_threadpool(load_image, photo, image_name)
+        finally:
+            del self.loading_tasks[key]
+        # One graded image would evict a dozen thumbnails.
+        if image_name != ImageName.GRADED:
+            self.images[key] = image
+        return image
