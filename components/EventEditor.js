@@ -1,3 +1,23 @@
-const EventEditor = () => null;
+import {useTranslation} from 'react-i18next';
+
+import {useEvent} from '../tools/api/events';
+import {Header, QueryState, Screen} from './common';
+import EventForm from './EventEditor/EventForm';
+
+const EventEditor = ({route}) => {
+  const {t} = useTranslation('events');
+  const eventId = route.params?.eventId;
+  const query = useEvent(eventId);
+
+  if (!eventId || query.data) {
+    return <EventForm event={query.data} />;
+  }
+  return (
+    <Screen>
+      <Header leading="close" title={t('editEvent')} />
+      <QueryState query={query} />
+    </Screen>
+  );
+};
 
 export default EventEditor;

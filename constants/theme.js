@@ -71,6 +71,8 @@ export const durations = {short: 150, medium: 250};
 
 export const opacities = {pressed: 0.6, disabled: 0.45};
 
+export const shadows = {floating: '0 6px 20px rgba(0, 0, 0, 0.5)'};
+
 export const fontFamilies = {
   400: 'Inter_400Regular',
   500: 'Inter_500Medium',
@@ -92,4 +94,5 @@ export const typography = {
   caption: {fontSize: scaleSize(12), weight: 400},
   captionStrong: {fontSize: scaleSize(12), weight: 600},
   tabLabel: {fontSize: scaleSize(11), weight: 500},
+  chartLabel: {fontSize: scaleSize(12), weight: 400, isTabular: true},
 };

@@ -1,7 +1,4 @@
-const SIGNED_OUT_CONFIG = {
-  initialRouteName: 'SignIn',
-  screens: {SignIn: 'sign-in', ResetPassword: 'reset-password'},
-};
+const SIGNED_OUT_CONFIG = {screens: {SignIn: ''}};
 
 const SIGNED_IN_CONFIG = {
   initialRouteName: 'Tabs',

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {isConnectionError} from '../../tools/api/errors';
@@ -5,12 +6,23 @@ import {useErrorMessage} from '../../tools/i18n/useErrorMessage';
 import Banner from './Banner';
 
 /** Shows the translated `error`, or nothing when there is none. */
-const ErrorBanner = ({error, onRetry, isRetrying, style}) => {
+const ErrorBanner = ({error, onRetry, style}) => {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const [isRetrying, setIsRetrying] = useState(false);
   if (!error) {
     return null;
   }
+
+  const handleRetry = async () => {
+    setIsRetrying(true);
+    try {
+      await onRetry();
+    } finally {
+      setIsRetrying(false);
+    }
+  };
+
   const isOffline = isConnectionError(error);
   return (
     <Banner
@@ -18,7 +30,7 @@ const ErrorBanner = ({error, onRetry, isRetrying, style}) => {
       icon={isOffline ? 'cloud-offline-outline' : undefined}
       message={getErrorMessage(error)}
       actionLabel={t('actions.retry')}
-      onAction={onRetry}
+      onAction={onRetry && handleRetry}
       isActionLoading={isRetrying}
       style={style}
     />

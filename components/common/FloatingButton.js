@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {radii, sizes, spacing} from '../../constants/theme';
+import {radii, shadows, sizes, spacing} from '../../constants/theme';
 import Button from './Button';
 
 /** Bottom padding that keeps a list's last row clear of the button. */
@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: spacing.xl,
     borderRadius: radii.pill,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.5)',
+    boxShadow: shadows.floating,
   },
 });
 

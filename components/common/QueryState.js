@@ -25,7 +25,6 @@ const QueryState = ({query, maxWidth, children}) => {
       <ErrorBanner
         error={query.error}
         onRetry={query.refetch}
-        isRetrying={query.isFetching}
         style={[styles.banner, {marginHorizontal: gutter}]}
       />
       {children(query.data)}

@@ -19,9 +19,16 @@ const renderLabel = ({route, focused}) => (
  * Underlined tabs above swipeable pages. `tabs` is a list of `{key, title}`,
  * and `renderTab(key)` returns a page. Other props go to the TabView.
  */
-const TabStrip = ({tabs, renderTab, initialKey, onChange, ...props}) => {
+const TabStrip = ({
+  tabs,
+  renderTab,
+  initialKey,
+  onChange,
+  maxWidth,
+  ...props
+}) => {
   const {width} = useWindowDimensions();
-  const gutter = useGutter();
+  const gutter = useGutter(maxWidth);
   const [index, setIndex] = useState(() =>
     Math.max(
       0,

@@ -3,7 +3,13 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, durations, sizes, spacing} from '../../constants/theme';
+import {
+  colors,
+  durations,
+  shadows,
+  sizes,
+  spacing,
+} from '../../constants/theme';
 import Banner from './Banner';
 
 const SUCCESS_TIMEOUT_MS = 3000;
@@ -56,7 +62,7 @@ const styles = StyleSheet.create({
   banner: {
     backgroundColor: colors.surfaceSelected,
     borderWidth: 0,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.5)',
+    boxShadow: shadows.floating,
   },
 });
 

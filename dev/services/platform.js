@@ -7,6 +7,7 @@ import {
 } from '../../test/support/fakes/device';
 import {linking} from '../../tools/services/platform/linking';
 import {createNetwork} from '../../tools/services/platform/network';
+import FakeDatePicker from '../FakeDatePicker';
 
 // Navigation rewrites the address, so `?api=` is kept for this tab's reloads.
 const getApiOverride = () => {
@@ -27,6 +28,7 @@ export const createPlatformServices = services => {
     keepAwake: new FakeKeepAwake(),
     haptics: new FakeHaptics(),
     orientation: new FakeOrientation(),
+    DatePicker: FakeDatePicker,
     linking: {
       ...linking,
       openUrl: async url => window.open(url, '_blank'),

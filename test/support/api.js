@@ -2,6 +2,7 @@ const {randomUUID} = require('node:crypto');
 const axios = require('axios');
 const sharp = require('sharp');
 
+const {encodeMultipartFrame} = require('./multipart');
 const {getStack} = require('./stack');
 const {waitUntil} = require('./waitUntil');
 
@@ -36,31 +37,17 @@ const createJpeg = ({
     .jpeg()
     .toBuffer();
 
-// Encoded here because jest-expo replaces FormData with React Native's.
-const encodeMultipart = (boundary, fields, data) => {
-  const createHeader = disposition =>
-    `--${boundary}\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
-  const textParts = Object.entries(fields).map(
-    ([name, value]) => `${createHeader(`name="${name}"`)}${value}\r\n`,
-  );
-  return Buffer.concat([
-    Buffer.from(textParts.join('')),
-    Buffer.from(createHeader('name="file"; filename="upload"')),
-    data,
-    Buffer.from(`\r\n--${boundary}--\r\n`),
-  ]);
-};
-
 const createAccountHelpers = api => {
   let uploadCount = 0;
 
   /** Sends the Buffer `data` as the multipart field `file`, beside `fields`. */
   const sendFile = (url, data, {method = 'post', ...fields} = {}) => {
     const boundary = randomUUID();
+    const {head, tail} = encodeMultipartFrame(boundary, fields);
     return api.request({
       method,
       url,
-      data: encodeMultipart(boundary, fields, data),
+      data: Buffer.concat([head, data, tail]),
       headers: {'Content-Type': `multipart/form-data; boundary=${boundary}`},
     });
   };

@@ -1,16 +1,11 @@
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {useApi} from './ApiProvider';
 import {memoryOnly} from './queryCache';
 import {queryKeys} from './queryKeys';
 import {usePagedQuery} from './usePagedQuery';
 
-/** @typedef {import('./schema').components['schemas']['EventRead']} Event */
+/** @typedef {import('./schema').components['schemas']['EventResponse']} Event */
 
 const findListedEvent = (queryClient, eventId) =>
   queryClient
@@ -55,7 +50,6 @@ export const useEvents = (search = '') =>
     queryKey: queryKeys.eventList(search),
     path: '/events',
     params: {search: search || undefined},
-    placeholderData: keepPreviousData,
     ...(search && memoryOnly),
   });
 

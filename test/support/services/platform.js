@@ -1,3 +1,5 @@
+import DatePicker from '@react-native-community/datetimepicker';
+
 import {
   FakeHaptics,
   FakeKeepAwake,
@@ -13,4 +15,5 @@ export const createPlatformServices = () => ({
   haptics: new FakeHaptics(),
   orientation: new FakeOrientation(),
   linking: new FakeLinking(),
+  DatePicker,
 });

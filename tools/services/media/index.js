@@ -21,6 +21,7 @@ export const createMediaServices = () => ({
   sharing: {share: ({title, message}) => Share.share({title, message})},
   viewCapture: {
     /** Resolves to the URI of a PNG of the view, at the screen's density. */
-    capture: viewRef => captureRef(viewRef, {format: 'png'}),
+    capture: viewRef =>
+      captureRef(viewRef, {format: 'png', useRenderInContext: true}),
   },
 });

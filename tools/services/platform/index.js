@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import DatePicker from '@react-native-community/datetimepicker';
 import * as Device from 'expo-device';
 import * as Haptics from 'expo-haptics';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
@@ -42,4 +43,5 @@ export const createPlatformServices = ({apiBaseUrl}) => ({
     reset: () => lockAsync(DEFAULT_ORIENTATION),
   },
   linking,
+  DatePicker,
 });

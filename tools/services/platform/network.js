@@ -12,6 +12,7 @@ export const createNetwork = apiBaseUrl => {
   NetInfo.configure({
     reachabilityUrl: `${apiBaseUrl}/health/live`,
     reachabilityMethod: 'GET',
+    reachabilityTest: async response => response.status === 204,
     reachabilityLongTimeout: 30_000,
     useNativeReachability: false,
   });

@@ -1,0 +1,23 @@
+import {LinearGradient} from 'expo-linear-gradient';
+import {StyleSheet} from 'react-native';
+
+import {gradients, sizes} from '../../constants/theme';
+import {Icon, PhotoImage} from '../common';
+
+/** The event's cover photo, or a calendar tile until it has one. */
+const EventCover = ({event, rendition, iconSize = sizes.iconLarge, style}) =>
+  event.cover ? (
+    <PhotoImage photo={event.cover} rendition={rendition} style={style} />
+  ) : (
+    <LinearGradient
+      colors={gradients.placeholder}
+      style={[styles.placeholder, style]}>
+      <Icon name="calendar-outline" size={iconSize} color="accentSoft" />
+    </LinearGradient>
+  );
+
+const styles = StyleSheet.create({
+  placeholder: {alignItems: 'center', justifyContent: 'center'},
+});
+
+export default EventCover;

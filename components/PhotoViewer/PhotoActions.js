@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {sizes, spacing} from '../../constants/theme';
+import {useUpdateEvent} from '../../tools/api/events';
+import {useUpdatePhoto} from '../../tools/api/photos';
+import {Icon, Row, Text, Touchable, useErrorToast} from '../common';
+import {useConfirmedDeletion} from '../Photos/useConfirmedDeletion';
+
+const Action = ({icon, label, color = 'textPrimary', ...props}) => (
+  <Touchable aria-label={label} style={styles.action} {...props}>
+    <Icon name={icon} size={sizes.iconLarge} color={color} />
+    <Text variant="tabLabel" color={color} align="center">
+      {label}
+    </Text>
+  </Touchable>
+);
+
+const PhotoActions = ({photo, isCover, onShowDetails}) => {
+  const {t} = useTranslation('events');
+  const showError = useErrorToast();
+  const photoUpdate = useUpdatePhoto(photo.eventId);
+  const eventUpdate = useUpdateEvent(photo.eventId);
+  const {deletePhotos, isDeleting} = useConfirmedDeletion(photo.eventId);
+  const canBeCover = photo.status === 'ready' && !photo.isHidden;
+
+  const toggleHidden = () =>
+    photoUpdate
+      .mutateAsync({id: photo.id, isHidden: !photo.isHidden})
+      .catch(showError);
+
+  const toggleCover = () =>
+    eventUpdate
+      .mutateAsync({coverPhotoId: isCover ? null : photo.id})
+      .catch(showError);
+
+  return (
+    <Row>
+      <Action
+        icon={photo.isHidden ? 'eye-outline' : 'eye-off-outline'}
+        label={t(photo.isHidden ? 'viewer.unhide' : 'viewer.hide')}
+        disabled={photoUpdate.isPending}
+        onPress={toggleHidden}
+      />
+      <Action
+        icon={isCover ? 'star' : 'star-outline'}
+        label={t(isCover ? 'viewer.removeCover' : 'viewer.setCover')}
+        disabled={eventUpdate.isPending || !(canBeCover || isCover)}
+        onPress={toggleCover}
+      />
+      <Action
+        icon="information-circle-outline"
+        label={t('viewer.details')}
+        onPress={onShowDetails}
+      />
+      <Action
+        icon="trash-outline"
+        label={t('common:actions.delete')}
+        color="danger"
+        disabled={isDeleting}
+        onPress={() => deletePhotos([photo.id])}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  action: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+});
+
+export default PhotoActions;

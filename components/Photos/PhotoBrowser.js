@@ -1,0 +1,135 @@
+import {
+  useFocusEffect,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler} from 'react-native';
+
+import {usePhotos} from '../../tools/api/photos';
+import {useServices} from '../../tools/services/ServicesProvider';
+import {
+  Button,
+  Content,
+  Header,
+  IconButton,
+  QueryState,
+  Screen,
+} from '../common';
+import PhotoGrid from './PhotoGrid';
+import {useConfirmedDeletion} from './useConfirmedDeletion';
+
+const toggleId = (ids, id) => {
+  const nextIds = new Set(ids);
+  if (!nextIds.delete(id)) {
+    nextIds.add(id);
+  }
+  return nextIds;
+};
+
+/**
+ * A screen with a live grid of the photos that match `filter`, and multi-select
+ * delete. `renderHeader` receives the Select button, or null without photos.
+ */
+const PhotoBrowser = ({
+  eventId,
+  filter,
+  renderHeader,
+  toolbar,
+  emptyState,
+  floatingButton,
+}) => {
+  const {t} = useTranslation('events');
+  const navigation = useNavigation();
+  const {haptics} = useServices();
+  const query = usePhotos(eventId, filter, {isLive: useIsFocused()});
+  const {deletePhotos, isDeleting} = useConfirmedDeletion(eventId);
+  const [selectedIds, setSelectedIds] = useState(null);
+  const isSelecting = selectedIds !== null;
+  const hasPhotos = query.items.length > 0;
+  // Only photos in the grid count, so a change of filter hides none to delete.
+  const idsToDelete = isSelecting
+    ? query.items.map(photo => photo.id).filter(id => selectedIds.has(id))
+    : [];
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setSelectedIds(null);
+          return isSelecting;
+        },
+      );
+      return () => subscription.remove();
+    }, [isSelecting]),
+  );
+
+  const togglePhoto = photo => {
+    haptics.select();
+    setSelectedIds(ids => toggleId(ids, photo.id));
+  };
+
+  const openPhoto = photo =>
+    navigation.navigate('PhotoViewer', {eventId, filter, photoId: photo.id});
+
+  const deleteSelection = async () => {
+    if (await deletePhotos(idsToDelete)) {
+      setSelectedIds(null);
+    }
+  };
+
+  const selectButton = hasPhotos ? (
+    <IconButton
+      icon="checkmark-circle-outline"
+      label={t('gallery.select')}
+      onPress={() => setSelectedIds(new Set())}
+    />
+  ) : null;
+
+  return (
+    <Screen
+      footer={
+        isSelecting && (
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            title={t('gallery.deleteSelection')}
+            disabled={idsToDelete.length === 0}
+            isLoading={isDeleting}
+            onPress={deleteSelection}
+          />
+        )
+      }>
+      {isSelecting ? (
+        <Header
+          leading="close"
+          title={t('gallery.selected', {count: idsToDelete.length})}
+          onLeadingPress={() => setSelectedIds(null)}
+        />
+      ) : (
+        renderHeader(selectButton)
+      )}
+      {toolbar}
+      <QueryState query={query} maxWidth={Infinity}>
+        {() =>
+          hasPhotos || query.hasMore ? (
+            <PhotoGrid
+              key={JSON.stringify(filter)}
+              query={query}
+              selectedIds={selectedIds}
+              onPress={isSelecting ? togglePhoto : openPhoto}
+              onLongPress={togglePhoto}
+            />
+          ) : (
+            <Content onRefresh={query.refetch}>{emptyState}</Content>
+          )
+        }
+      </QueryState>
+      {!isSelecting && floatingButton}
+    </Screen>
+  );
+};
+
+export default PhotoBrowser;
