@@ -13,17 +13,16 @@ from shutterbeam.imaging.grade import FILTER_NAMES, Adjustments, FilterName, Fil
 from shutterbeam.imaging.inspection import ImageInfo, inspect_image
 from shutterbeam.imaging.planes import SourcePlanes, decode_planes
 from shutterbeam.imaging.rendering import (
-    EDITOR_PREVIEW_LONG_EDGE,
     Renditions,
     render_full_size,
     render_original_preview,
     render_preview,
     render_renditions,
+    render_sample,
 )
 from shutterbeam.imaging.watermark import Position, Watermark, normalize_logo
 
 __all__ = [
-    "EDITOR_PREVIEW_LONG_EDGE",
     "FILTER_NAMES",
     "MAX_PIXEL_COUNT",
     "Adjustments",
@@ -48,4 +47,5 @@ __all__ = [
     "render_original_preview",
     "render_preview",
     "render_renditions",
+    "render_sample",
 ]

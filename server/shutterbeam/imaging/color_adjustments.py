@@ -52,8 +52,8 @@ def _adjust_light(colors: Floats, adjustments: Adjustments) -> Floats:
         (TEMPERATURE_STOPS * adjustments.temperature + TINT_STOPS * adjustments.tint) / 100
     )
     exposure_gain = 2 ** (EXPOSURE_STOPS * adjustments.exposure / 100)
-    gains = exposure_gain * balance / (LUMINANCE_WEIGHTS * balance).sum()
-    gains = gains.astype(colors.dtype)[:, np.newaxis]
+    balance /= (LUMINANCE_WEIGHTS * balance).sum()
+    gains = (exposure_gain * balance).astype(colors.dtype)[:, np.newaxis]
     light = decode_srgb(colors)
     # A gain above 1 rolls off towards white instead of clipping.
     roll_off = np.sqrt(1 + np.maximum(gains**2 - 1, 0) * light**2)
@@ -79,12 +79,15 @@ def _adjust_contrast(colors: Floats, contrast: float) -> Floats:
 
 
 def _adjust_end_points(colors: Floats, blacks: float, whites: float) -> Floats:
-    moved = colors + 0.12 * blacks * (1 - colors) ** 4 + 0.16 * whites * colors**3
+    black_weight = np.square((1 - colors) ** 2)
+    white_weight = colors * colors**2
+    moved = colors + 0.12 * blacks * black_weight + 0.16 * whites * white_weight
     return np.clip(moved, 0, 1)
 
 
 def _adjust_chroma(colors: Floats, vibrance: float, saturation: float) -> Floats:
     luma, blue_chroma, red_chroma = (mix_channels(colors, weights) for weights in YCBCR_WEIGHTS)
+    vibrance_gain: Floats | float
     if vibrance > 0:
         hue = np.degrees(np.arctan2(red_chroma, blue_chroma)) % 360
         skin_weight = np.exp(-(((hue - SKIN_HUE_DEGREES) / SKIN_HUE_TOLERANCE_DEGREES) ** 4))

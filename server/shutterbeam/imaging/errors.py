@@ -11,9 +11,9 @@ class UnsupportedFormatError(ImageError):
     status_code = 415
     code = "unsupported_format"
 
-    def __init__(self, format_name: str, expected_formats: str = "JPEG, HEIF or PNG") -> None:
+    def __init__(self, format_name: str) -> None:
         super().__init__(
-            f"The file format is {format_name}; expected {expected_formats}",
+            f"The file format is {format_name}; expected JPEG, HEIF or PNG",
             details={"formatName": format_name},
         )
         self.format_name = format_name

@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image
+from PIL import Image, ImageOps
 
 from shutterbeam.imaging.color_profiles import SRGB_PROFILE, ColorSpace
-from shutterbeam.imaging.geometry import fit_size
+from shutterbeam.imaging.decoding import decode_image
+from shutterbeam.imaging.geometry import Size, fit_size
 from shutterbeam.imaging.grade import Grade
 from shutterbeam.imaging.grading import grade_planes
 from shutterbeam.imaging.planes import GradedPlanes, SourcePlanes, decode_planes, merge_planes
@@ -16,6 +17,7 @@ GRADED_LONG_EDGE = 2048
 THUMBNAIL_LONG_EDGE = 512
 EDITOR_PREVIEW_LONG_EDGE = 1080
 
+SAMPLE_QUALITY = 97
 FULL_SIZE_QUALITY = 92
 GRADED_QUALITY = 86
 THUMBNAIL_QUALITY = 80
@@ -60,6 +62,12 @@ def render_original_preview(data: bytes, color_space: ColorSpace | None = None) 
 def render_preview(source: SourcePlanes, grade: Grade, watermark: Watermark | None = None) -> bytes:
     """Render an already decoded photo, which the caller can keep for the next `grade`."""
     return _encode_jpeg(_compose_image(grade_planes(source, grade), watermark), GRADED_QUALITY)
+
+
+def render_sample(data: bytes, frame_size: Size | None = None) -> bytes:
+    """Reduce `data` to the size of the editor's preview, or crop it to fill `frame_size`."""
+    image = decode_image(data, EDITOR_PREVIEW_LONG_EDGE)
+    return _encode_jpeg(ImageOps.fit(image, frame_size or image.size), SAMPLE_QUALITY)
 
 
 def _compose_image(planes: GradedPlanes, watermark: Watermark | None) -> Image.Image:

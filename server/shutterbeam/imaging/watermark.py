@@ -8,10 +8,9 @@ from typing import Literal
 from PIL import Image
 
 from shutterbeam.imaging.color_profiles import convert_to_srgb, find_profile
-from shutterbeam.imaging.errors import UnsupportedFormatError
 from shutterbeam.imaging.exif import ExifTags
-from shutterbeam.imaging.formats import PNG, identify_format, open_image
-from shutterbeam.imaging.geometry import Size, fit_size, scale_size
+from shutterbeam.imaging.formats import identify_format, open_image
+from shutterbeam.imaging.geometry import Size, apply_orientation, fit_size, scale_size
 
 Position = Literal[
     "top_left",
@@ -61,15 +60,14 @@ class _Layer:
     origin: tuple[int, int]
 
 
-def normalize_logo(data: bytes, file_name: str) -> bytes | None:
-    """Return the PNG `data` as RGBA in sRGB without metadata, or None if it is all transparent."""
+def normalize_logo(data: bytes) -> bytes | None:
+    """Return `data` as an RGBA PNG in sRGB without metadata, or None if it is all transparent."""
     file = BytesIO(data)
-    file_format = identify_format(file, file_name)
-    if file_format is not PNG:
-        raise UnsupportedFormatError(file_format.pillow_name)
-    with open_image(file, PNG, MAX_LOGO_PIXEL_COUNT) as image:
-        profile = find_profile(image, ExifTags(image), None)
+    with open_image(file, identify_format(file), MAX_LOGO_PIXEL_COUNT) as image:
+        tags = ExifTags(image)
+        profile = find_profile(image, tags, None)
         resized = image.convert("RGBA").resize(fit_size(image.size, LOGO_LONG_EDGE))
+    resized = apply_orientation(resized, tags.orientation)
     if resized.getbbox() is None:
         return None
     logo = convert_to_srgb(resized.convert("RGB"), profile)

@@ -1,13 +1,21 @@
+from base64 import b64encode
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, PlainSerializer
 
 from shutterbeam.core.schemas import Schema, SingleLine
 from shutterbeam.imaging import Adjustments, FilterName, FilterStrength, Grade
 
+
+def encode_data_uri(jpeg: bytes) -> str:
+    return f"data:image/jpeg;base64,{b64encode(jpeg).decode()}"
+
+
 PresetName = Annotated[str, Field(min_length=1, max_length=80), SingleLine]
+# Previews are never requested twice, and as text they go through the same client as other calls.
+JpegDataUri = Annotated[bytes, PlainSerializer(encode_data_uri)]
 
 
 class GradeFields(Schema):
@@ -46,3 +54,7 @@ class PresetResponse(Schema):
 
 class SampleResponse(Schema):
     id: UUID | None = Field(description="Null while the bundled sample is in use.")
+
+
+class PreviewResponse(Schema):
+    image_uri: JpegDataUri
