@@ -38,7 +38,7 @@ const ServerPhotoRow = ({photo}) => {
       title={fileName}
       reason={
         isFailed
-          ? getErrorMessage({code: photo.error ?? 'processing_failed'})
+          ? getErrorMessage({code: photo.error ?? 'render_failed'})
           : t('reasons.processing')
       }
       detail={formatDateTime(photo.takenAt)}

@@ -37,8 +37,8 @@ const createUploader =
   };
 
 const createImportPicker = files => {
-  const pickFiles = async () => {
-    const pickedImages = await pickImages({allowsMultiple: true});
+  const pickFiles = async ({allowsMultiple = true} = {}) => {
+    const pickedImages = await pickImages({allowsMultiple});
     return pickedImages.map(({uri, fileName, byteCount}) => ({
       fileName,
       byteCount,

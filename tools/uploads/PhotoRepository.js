@@ -111,7 +111,8 @@ export default class PhotoRepository {
   async #save(previous, record) {
     const {id} = record;
     if (isFinished(record) && !isFinished(previous)) {
-      // The file goes before the record, or recovery would queue it again.
+      // In this order, a kill leaves neither a file to recover nor an unfinished record without one.
+      await this.#storage.writeRecord(record);
       await this.#previews.waitForRender(id);
       await this.#storage.removeOriginal(id);
       await this.#storage.saveRecord(this.get(id));

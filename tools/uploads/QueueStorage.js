@@ -106,12 +106,16 @@ export default class QueueStorage {
     );
   }
 
-  /** Stores the record, or deletes it if it is no longer needed. */
+  writeRecord(record) {
+    const key = this.#getKey('photo', record.id);
+    return this.#storage.setItem(key, serializeRecord(record));
+  }
+
+  /** Writes the record, or deletes it if it is no longer needed. */
   saveRecord(record) {
-    const key = `${this.#keyPrefix}photo:${record.id}`;
     return this.isRecordNeeded(record)
-      ? this.#storage.setItem(key, serializeRecord(record))
-      : this.#storage.removeItem(key);
+      ? this.writeRecord(record)
+      : this.#storage.removeItem(this.#getKey('photo', record.id));
   }
 
   async removeOriginal(id) {
@@ -125,17 +129,21 @@ export default class QueueStorage {
 
   saveSession(session) {
     this.#trackSession(session);
-    const key = `${this.#keyPrefix}session:${session.id}`;
+    const key = this.#getKey('session', session.id);
     return this.#storage.setItem(key, JSON.stringify(session));
   }
 
   removeSession(id) {
-    return this.#storage.removeItem(`${this.#keyPrefix}session:${id}`);
+    return this.#storage.removeItem(this.#getKey('session', id));
   }
 
   saveSettings(settings) {
     const key = `${this.#keyPrefix}settings`;
     return this.#storage.setItem(key, JSON.stringify(settings));
+  }
+
+  #getKey(kind, id) {
+    return `${this.#keyPrefix}${kind}:${id}`;
   }
 
   #trackSession({id, endedAt}) {

@@ -2,26 +2,23 @@ import {MAX_FILE_BYTES, STALL_TIMEOUT_MS} from './constants';
 import {UploadError} from './errors';
 import {Stage} from './photoRecord';
 
-const createFields = (record, variant) => {
-  const fields = {fileName: record.fileName, takenAt: record.takenAt};
-  if (record.stage === Stage.PROXY_SENT && record.serverStatus !== 'failed') {
-    // Since its proxy, the photo may have been unhidden or deleted elsewhere. An old `isHidden`
-    // would hide it again, and the source `import` would bring it back.
-    return {...fields, isHidden: record.hasUnsentVisibility && record.isHidden};
-  }
-  return {
-    ...fields,
-    source: record.source,
-    sessionId: record.isSessionDetached ? null : record.sessionId,
+const createFields = (record, variant) => ({
+  fileName: record.fileName,
+  takenAt: record.takenAt,
+  sessionId: record.isSessionDetached ? null : record.sessionId,
+  // Since its proxy, the photo may have been unhidden or deleted elsewhere. An old `isHidden`
+  // would hide it again, and the source `import` would bring it back.
+  ...((record.stage === Stage.UNSENT || record.serverStatus === 'failed') && {
     isHidden: record.isHidden,
-    ...(variant === 'proxy' && {
-      variant,
-      originalSha256: record.sha256,
-      ...record.exif,
-      ...record.size,
-    }),
-  };
-};
+    source: record.source,
+  }),
+  ...(variant === 'proxy' && {
+    variant,
+    originalSha256: record.sha256,
+    ...record.exif,
+    ...record.size,
+  }),
+});
 
 /** One attempt to upload a photo's proxy or original. */
 export default class Transfer {

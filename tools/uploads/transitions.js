@@ -38,7 +38,7 @@ export const applyServerPhoto = (record, photo, cursor) => {
     return {...changes, ...finishPhoto(isRepeat ? 'duplicate_photo' : null)};
   }
   if (photo.status === 'failed') {
-    const error = photo.error ?? 'processing_failed';
+    const error = photo.error ?? 'render_failed';
     return {...changes, stage: Stage.ORIGINAL_SENT, ...haltPhoto(error)};
   }
   return {...changes, stage: Stage.ORIGINAL_SENT};

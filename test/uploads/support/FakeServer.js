@@ -190,7 +190,7 @@ export default class FakeServer {
       ...{
         status: 'processing',
         error: null,
-        isHidden: Boolean(fields.isHidden),
+        isHidden: Boolean(photo.isHidden || fields.isHidden),
       },
     });
     setTimeout(() => this.#grade(photo, failsGrading), GRADING_MS);
@@ -199,7 +199,7 @@ export default class FakeServer {
 
   #grade(photo, isFailure) {
     if (isFailure) {
-      this.#changePhoto(photo, {status: 'failed', error: 'processing_failed'});
+      this.#changePhoto(photo, {status: 'failed', error: 'render_failed'});
     } else {
       this.#changePhoto(photo, {status: 'ready'});
       this.balances.set(photo.userId, this.balances.get(photo.userId) - 1);

@@ -5,8 +5,8 @@ import {getFile} from './files';
 
 /** Each picker resolves to a list of `PickedFile`, which is empty when it is cancelled. */
 export const importPicker = {
-  pickFromLibrary: async () => {
-    const pickedImages = await pickImages({allowsMultiple: true});
+  pickFromLibrary: async ({allowsMultiple = true} = {}) => {
+    const pickedImages = await pickImages({allowsMultiple});
     return pickedImages.map(({uri, fileName}) => {
       const cachedCopy = new File(uri);
       return {
