@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 
 import {useEvent} from '../tools/api/events';
+import {useFocusedQueryOptions} from '../tools/api/useFocusedQueryOptions';
 import {openTab} from '../tools/navigation';
 import {EmptyState, Header, QueryState, Screen} from './common';
 import Gallery from './EventDetail/Gallery';
@@ -22,7 +23,7 @@ const TABS = [
 const EventDetail = ({route}) => {
   const {t} = useTranslation('events');
   const getTabOptions = useTabOptions();
-  const query = useEvent(route.params.eventId);
+  const query = useEvent(route.params.eventId, useFocusedQueryOptions());
   const event = query.data;
   const isDeleted = query.error?.code === 'event_not_found';
 

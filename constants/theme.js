@@ -38,7 +38,11 @@ export const gradients = {
   chart: ['#3A8FC7', '#1A4A7C'],
   chartHighlight: ['#7FB6FF', '#1A4A7C'],
   placeholder: ['#1A4A7C', '#011A35'],
-  photoScrim: ['rgba(1, 9, 20, 0)', 'rgba(1, 9, 20, 0.94)'],
+  photoScrim: [
+    'rgba(1, 9, 20, 0)',
+    'rgba(1, 9, 20, 0.66)',
+    'rgba(1, 9, 20, 0.94)',
+  ],
 };
 
 /** Colours of status elements. `color` is a key of `colors`. */

@@ -43,7 +43,9 @@ const IMAGES = {
 };
 
 for (const [fileName, options] of Object.entries(IMAGES)) {
-  sharp(Buffer.from(drawLogo(options))).toFile(
+  const image = sharp(Buffer.from(drawLogo(options)));
+  // The App Store rejects an icon with an alpha channel.
+  (options.hasBackground ? image.removeAlpha() : image).toFile(
     path.join(__dirname, '../assets', fileName),
   );
 }

@@ -32,10 +32,13 @@ const PhotoCarousel = ({photos, initialPhotoId, onEndReached}) => {
   );
   const [rendition, setRendition] = useState('graded');
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+  // A tap on the photo hides the controls until the next tap or swipe.
+  const [fullscreenPhotoId, setFullscreenPhotoId] = useState(null);
   // Deleting the last photo leaves the index past the end.
   const index = Math.min(requestedIndex, photos.length - 1);
   const photo = photos[index];
   const event = useEvent(photo.eventId).data;
+  const isFullscreen = fullscreenPhotoId === photo.id;
   const isCover = event?.coverPhotoId === photo.id;
 
   const footer = (
@@ -73,12 +76,14 @@ const PhotoCarousel = ({photos, initialPhotoId, onEndReached}) => {
   );
 
   return (
-    <Screen footer={footer} style={styles.screen}>
-      <Header
-        leading="close"
-        title={photo.fileName}
-        subtitle={formatDateTime(photo.takenAt, event?.timeZone)}
-      />
+    <Screen footer={!isFullscreen && footer} style={styles.screen}>
+      {!isFullscreen && (
+        <Header
+          leading="close"
+          title={photo.fileName}
+          subtitle={formatDateTime(photo.takenAt, event?.timeZone)}
+        />
+      )}
       <PhotoPager
         ref={pagerRef}
         photos={photos}
@@ -86,6 +91,7 @@ const PhotoCarousel = ({photos, initialPhotoId, onEndReached}) => {
         rendition={rendition}
         onIndexChange={setIndex}
         onEndReached={onEndReached}
+        onPress={() => setFullscreenPhotoId(isFullscreen ? null : photo.id)}
       />
       <Row aria-live="polite" style={styles.badges}>
         {photo.isHidden && (

@@ -11,7 +11,7 @@ import {EmptyState, LoadingState, PhotoImage} from '../common';
 
 const MAX_ZOOM = 5;
 
-const ZoomablePhoto = ({photo, rendition, size, onZoomChange}) => {
+const ZoomablePhoto = ({photo, rendition, size, onPress, onZoomChange}) => {
   const {t} = useTranslation('events');
   const api = useApi();
   // The last rendition that finished loading, and whether it failed.
@@ -51,6 +51,7 @@ const ZoomablePhoto = ({photo, rendition, size, onZoomChange}) => {
         onPanResponderTerminationRequest={(_, __, {zoomLevel}) =>
           zoomLevel <= 1
         }
+        onSingleTap={onPress}
         onTransform={({zoomLevel}) => onZoomChange(zoomLevel > 1.01)}>
         <PhotoImage
           accessible

@@ -10,6 +10,7 @@ const PhotoPager = ({
   rendition,
   onIndexChange,
   onEndReached,
+  onPress,
   ref,
 }) => {
   const listRef = useRef(null);
@@ -67,6 +68,7 @@ const PhotoPager = ({
               photo={item}
               size={size}
               rendition={itemIndex === index ? rendition : 'graded'}
+              onPress={onPress}
               onZoomChange={isZoomed => handleZoomChange(item.id, isZoomed)}
             />
           )}

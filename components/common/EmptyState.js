@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../constants/theme';
+import {scaleSize, spacing} from '../../constants/theme';
 import Button from './Button';
 import Card from './Card';
 import Icon from './Icon';
@@ -22,7 +22,7 @@ const EmptyState = ({
     <Card hasGradient style={styles.emblem}>
       <Icon name={icon} size={40} color="accentSoft" />
     </Card>
-    <Text role="heading" variant="heading" align="center" style={styles.text}>
+    <Text role="heading" variant="heading" align="center" style={styles.title}>
       {title}
     </Text>
     {Boolean(message) && (
@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: 28,
   },
-  text: {maxWidth: 310},
+  title: {maxWidth: scaleSize(280)},
+  text: {maxWidth: scaleSize(310)},
   action: {minWidth: 200, marginTop: spacing.lg},
 });
 

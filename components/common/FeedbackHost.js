@@ -16,7 +16,7 @@ const FeedbackHost = ({children}) => {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={Boolean(dialog) || !isTopmost} style={styles.fill}>
+      <View aria-hidden={isTopmost && Boolean(dialog)} style={styles.fill}>
         {children}
       </View>
       {isTopmost && toast && <Toast toast={toast} onHide={hideToast} />}

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -15,10 +16,12 @@ const LEADING_ICONS = {back: 'chevron-back', close: 'close'};
 const Header = ({title, subtitle, leading = 'back', onLeadingPress, right}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  // Both sides take the width of `right`, which keeps the title centred.
+  const [rightWidth, setRightWidth] = useState(0);
 
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.side, {width: rightWidth}]}>
         {leading !== 'none' && (
           <IconButton
             icon={LEADING_ICONS[leading]}
@@ -41,7 +44,11 @@ const Header = ({title, subtitle, leading = 'back', onLeadingPress, right}) => {
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View
+        style={[styles.side, styles.right]}
+        onLayout={event => setRightWidth(event.nativeEvent.layout.width)}>
+        {right}
+      </View>
     </View>
   );
 };
@@ -54,7 +61,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     marginBottom: spacing.xs,
   },
-  side: {minWidth: 76, flexDirection: 'row', alignItems: 'center'},
+  side: {
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   right: {justifyContent: 'flex-end'},
   titles: {flex: 1},
 });

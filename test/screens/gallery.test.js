@@ -1,8 +1,11 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {FlashList} from '@shopify/flash-list';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createAccount, createClient, createJpeg} from '../support/api';
 import {openPhoto, renderEventDetail} from '../support/eventDetail';
 import {press} from '../support/interactions';
+
+const PAGE_SIZE = 60;
 
 let account;
 let event;
@@ -41,6 +44,26 @@ describe('the gallery', () => {
     await account.api.delete(`/photos/${photo.id}`);
 
     await waitFor(() => expect(queryTile('A.JPG')).toBeNull());
+  });
+
+  it('loads the next page at the end of the grid', async () => {
+    await account.api.post('/credits/redeem', {code: 'DEV1000'});
+    await uploadPhoto('OLDEST.JPG', {takenAt: '2020-01-01T00:00:00Z'});
+    const data = await createJpeg({width: 32, height: 32});
+    await Promise.all(
+      Array.from({length: PAGE_SIZE}, () =>
+        account.uploadPhoto(event.id, {data}),
+      ),
+    );
+    await renderGallery();
+    await screen.findAllByLabelText(/^DSC_/);
+    const getGrid = () => screen.UNSAFE_getAllByType(FlashList).at(-1);
+
+    fireEvent(getGrid(), 'endReached');
+
+    await waitFor(() =>
+      expect(getGrid().props.data.at(-1).fileName).toBe('OLDEST.JPG'),
+    );
   });
 
   it('filters by source', async () => {

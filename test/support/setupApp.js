@@ -5,6 +5,11 @@ import {configure} from '@testing-library/react-native';
 // Screens wait for a real server, which may share its cores with other tests.
 configure({asyncUtilTimeout: 30_000});
 
+// Its responses update state at any time, so React must not expect act() there.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

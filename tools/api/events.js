@@ -54,7 +54,7 @@ export const useEvents = (search = '') =>
   });
 
 /** Starts from the cached list, so a listed event opens without a network. */
-export const useEvent = eventId => {
+export const useEvent = (eventId, options) => {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
@@ -63,6 +63,7 @@ export const useEvent = eventId => {
     initialData: () => findListedEvent(queryClient, eventId),
     initialDataUpdatedAt: 0,
     enabled: Boolean(eventId),
+    ...options,
   });
 };
 

@@ -53,6 +53,7 @@ export const usePhotos = (eventId, filter = {}, {isLive = true} = {}) => {
       const page = await fetchPage(null, signal);
       return appendPage([], page, page.changeCursor);
     },
+    enabled: ({state}) => isLive || !state.data,
     refetchInterval: ({state}) =>
       isLive && state.data ? POLL_INTERVAL_MS : false,
     structuralSharing: false,
