@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import Select, and_, delete, exists, func, or_, select, update
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, undefer
 
 from shutterbeam.core.database import get_current_time
 from shutterbeam.core.outages import OUTAGE_ERRORS
@@ -12,10 +12,11 @@ from shutterbeam.core.storage import ObjectNotFoundError, read_object
 from shutterbeam.events.models import Event
 from shutterbeam.faces.engine import MODEL_NAME, embed_photo_faces
 from shutterbeam.faces.engine.runtime import FloatArray
-from shutterbeam.faces.matching import expand_short_queries, match_photo
-from shutterbeam.faces.models import FaceIndexJob, PhotoFace
+from shutterbeam.faces.matching import match_photo, rebuild_query
+from shutterbeam.faces.models import FaceIndexJob, GuestFace, PhotoFace
 from shutterbeam.faces.retention import RETENTION_DAYS, is_search_open, lock_open_event
 from shutterbeam.faces.service import announce_matches
+from shutterbeam.faces.similarity import MAX_EXPANSION_FACES
 from shutterbeam.photos.models import Photo, PhotoStatus
 
 LEASE_DURATION = timedelta(minutes=2)
@@ -136,7 +137,31 @@ def finish_job(database: Session, job: FaceIndexJob, embeddings: list[FloatArray
         for embedding in embeddings
     )
     guest_face_ids = match_photo(database, job.event_id, job.photo_id, embeddings)
-    expand_short_queries(database, guest_face_ids)
     database.commit()
     if guest_face_ids:
+        expand_short_queries(database, job.event_id, guest_face_ids)
         announce_matches(job.event_id)
+
+
+def expand_short_queries(database: Session, event_id: UUID, guest_face_ids: list[UUID]) -> None:
+    """Expand the queries of guests who searched before enough photos of them existed.
+
+    Each guest has their own transaction, so that a group photo does not block uploads.
+    """
+    short_query_ids = database.scalars(
+        select(GuestFace.id).where(
+            GuestFace.id.in_(guest_face_ids), GuestFace.expansion_count < MAX_EXPANSION_FACES
+        )
+    ).all()
+    for guest_face_id in short_query_ids:
+        lock_open_event(database, event_id)
+        guest_face = database.get(
+            GuestFace,
+            guest_face_id,
+            options=[undefer(GuestFace.selfie_embedding)],
+            populate_existing=True,
+        )
+        if guest_face is not None:
+            rebuild_query(database, guest_face)
+        database.commit()
+    database.commit()

@@ -9,7 +9,7 @@ from uuid import UUID
 import numpy as np
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, undefer
+from sqlalchemy.orm import Session
 
 from shutterbeam.faces.engine import MODEL_NAME
 from shutterbeam.faces.engine.runtime import FloatArray
@@ -17,7 +17,6 @@ from shutterbeam.faces.matrix import FaceMatrix, load_matrix, stack_embeddings
 from shutterbeam.faces.models import FaceMatch, GuestFace, MatchDecision, PhotoFace
 from shutterbeam.faces.similarity import (
     CANDIDATE_THRESHOLD,
-    MAX_EXPANSION_FACES,
     build_query,
     compute_similarities,
 )
@@ -85,17 +84,6 @@ def match_photo(
     ]
     store_matches(database, matches)
     return [match.guest_face_id for match in matches]
-
-
-def expand_short_queries(database: Session, guest_face_ids: list[UUID]) -> None:
-    """Expand the queries of guests who searched before enough photos of them existed."""
-    guest_faces = database.scalars(
-        select(GuestFace)
-        .where(GuestFace.id.in_(guest_face_ids), GuestFace.expansion_count < MAX_EXPANSION_FACES)
-        .options(undefer(GuestFace.selfie_embedding))
-    ).all()
-    for guest_face in guest_faces:
-        rebuild_query(database, guest_face)
 
 
 def rebuild_query(database: Session, guest_face: GuestFace) -> None:

@@ -53,7 +53,8 @@ def recover_indexing() -> None:
         enqueue_backfill(event_id)
 
 
-@define_task("faces.delete_expired_data", every_seconds=60, queue=BULK_QUEUE)
+# On the live queue, because a backlog of bulk work must not postpone the deletion.
+@define_task("faces.delete_expired_data", every_seconds=60)
 def delete_expired_data() -> None:
     with create_session() as database:
         for event_id in retention.list_expired_event_ids(database):

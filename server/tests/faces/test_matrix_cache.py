@@ -1,7 +1,11 @@
 """Each test has its own MatrixCache, which like another process hears of no change."""
 
-import pytest
+from threading import Event
 
+import pytest
+from fastapi.testclient import TestClient
+
+from shutterbeam.faces import matrix_cache
 from shutterbeam.faces.matrix_cache import MatrixCache
 from tests.support.faces import SELFIE, FaceEvent
 
@@ -77,3 +81,12 @@ def test_switching_search_off_evicts_the_event(cache, face_event, database, run_
     cache.evict_deleted_faces(database)
 
     assert cache.list_event_ids() == []
+
+
+def test_api_process_runs_the_eviction_in_the_background(app, monkeypatch):
+    has_run = Event()
+    monkeypatch.setattr(matrix_cache, "EVICTION_INTERVAL_SECONDS", 0.01)
+    monkeypatch.setattr(MatrixCache, "evict_deleted_faces", lambda *_arguments: has_run.set())
+
+    with TestClient(app):
+        assert has_run.wait(timeout=30)

@@ -16,7 +16,7 @@ from shutterbeam.faces.engine.runtime import (
     run_model,
 )
 
-MIN_SCORE = 0.9
+MIN_SCORE = 0.95
 # A box that shares this fraction of the smaller area with a better box is the same face.
 MAX_OVERLAP = 0.5
 # A face taller than the largest anchor is a close-up, which needs the coarse pass.
