@@ -1,12 +1,13 @@
+import {Image} from 'expo-image';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, Defs, RadialGradient, Stop} from 'react-native-svg';
 
-import {colors, radii, spacing} from '../../constants/theme';
-import {Card, Icon, Text} from '../common';
+import {colors, spacing} from '../../constants/theme';
+import {Text} from '../common';
 
-const EMBLEM_SIZE = 72;
-const COMPACT_EMBLEM_SIZE = 56;
+const LOGO_SIZE = 88;
+const COMPACT_LOGO_SIZE = 64;
 const COMPACT_WINDOW_HEIGHT = 720;
 const HALO_SIZE = 440;
 const RINGS = [
@@ -15,7 +16,7 @@ const RINGS = [
   {radius: 156, opacity: 0.07},
 ];
 
-/** Rings that spread from the emblem, like a signal from the camera. */
+/** Rings that spread from the logo, like a signal from the camera. */
 const Halo = () => {
   const center = {cx: HALO_SIZE / 2, cy: HALO_SIZE / 2};
   return (
@@ -45,17 +46,17 @@ const Halo = () => {
 const Hero = () => {
   const {t} = useTranslation('account');
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const size = isCompact ? COMPACT_EMBLEM_SIZE : EMBLEM_SIZE;
+  const size = isCompact ? COMPACT_LOGO_SIZE : LOGO_SIZE;
 
   return (
     <View style={[styles.hero, !isCompact && styles.spacious]}>
       <View style={styles.centered}>
         <Halo />
-        <Card
-          hasGradient
-          style={[styles.centered, styles.emblem, {width: size, height: size}]}>
-          <Icon name="aperture" size={size * 0.58} color="accent" />
-        </Card>
+        <Image
+          accessible={false}
+          source={require('../../assets/logo.png')}
+          style={{width: size, height: size}}
+        />
       </View>
       <Text role="heading" variant="title" align="center">
         Shutterbeam
@@ -72,7 +73,6 @@ const styles = StyleSheet.create({
   spacious: {paddingVertical: spacing.md},
   centered: {alignItems: 'center', justifyContent: 'center'},
   halo: {position: 'absolute', pointerEvents: 'none'},
-  emblem: {marginVertical: spacing.sm, padding: 0, borderRadius: radii.sheet},
 });
 
 export default Hero;

@@ -7,7 +7,7 @@ from shutterbeam.core.database import Database
 from shutterbeam.core.errors import RateLimitedError, describe_errors
 from shutterbeam.core.pagination import RequestedPage
 from shutterbeam.core.rate_limits import enforce_rate_limit
-from shutterbeam.core.schemas import Page
+from shutterbeam.core.schemas import Page, TimeZoneName
 from shutterbeam.credits import errors
 from shutterbeam.credits.ledger import fetch_ledger_page
 from shutterbeam.credits.packs import CREDITS_BY_PRODUCT_ID
@@ -25,7 +25,6 @@ from shutterbeam.credits.schemas import (
 )
 from shutterbeam.credits.service import LOW_BALANCE
 from shutterbeam.credits.settings import get_credit_settings
-from shutterbeam.events.schemas import TimeZoneName
 
 router = APIRouter(prefix="/credits", tags=["credits"])
 
