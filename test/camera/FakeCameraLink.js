@@ -9,7 +9,7 @@ import {FileLocation} from '../../modules/camera-link/src/link/cameraFiles';
 import {createLink} from '../../modules/camera-link/src/link/createLink';
 import {CHUNK_SIZE} from '../../modules/camera-link/src/ptp/bytes';
 import {runAbortable} from '../../modules/camera-link/src/support/async';
-import {createMemoryStorage} from './createMemoryStorage';
+import {FakeStorage} from '../support/fakes/FakeStorage';
 import {systemTimers} from './systemTimers';
 
 const SHOT_COUNT_KEY = 'fakeCamera.shotCount';
@@ -48,7 +48,7 @@ export const createFakeCameraLink = ({
   timing,
   canListCard = true,
 }) => {
-  const linkStorage = storage ?? createMemoryStorage();
+  const linkStorage = storage ?? new FakeStorage();
   const card = [];
   let shotNumber = null;
   let shotIndex = 0;

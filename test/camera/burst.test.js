@@ -21,10 +21,13 @@ const cutDistances = sample(
 );
 
 /** Shoots RAW+JPEG to two cards, and arms the next cut whenever the last one has happened. */
-const runBurst = async ({camera, endpoint: {faults}}, isFinished) => {
+const runBurst = async ({camera, endpoint: {faults}, link, sink}) => {
   const fileNames = [];
   const remainingDistances = [...cutDistances];
-  while (fileNames.length < SHOT_COUNT || !isFinished()) {
+  const isRunning = () =>
+    link.getState().status !== 'idle' &&
+    new Set(sink.listNames()).size < SHOT_COUNT;
+  while (isRunning()) {
     if (!faults.isCutPending && remainingDistances.length > 0) {
       faults.cutAfter(remainingDistances.pop());
     }
@@ -55,10 +58,7 @@ it.each([
     });
     const {camera, endpoint, sink} = fixture;
 
-    const fileNames = await runBurst(
-      fixture,
-      () => new Set(sink.listNames()).size === SHOT_COUNT,
-    );
+    const fileNames = await runBurst(fixture);
     const lastName = await fixture.deliverPhoto();
     await fixture.waitForState({pendingPhotoCount: 0});
 

@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import dgram from 'node:dgram';
 import {on, once} from 'node:events';
 import net from 'node:net';
-import {createMemoryStorage} from './createMemoryStorage';
+import {FakeStorage} from '../support/fakes/FakeStorage';
 import {systemTimers} from './systemTimers';
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -72,7 +72,7 @@ const openUdpSocket = async platform => {
  *
  * @returns {import('../../modules/camera-link/src/platformTypes').Platform}
  */
-export const createNodePlatform = ({storage = createMemoryStorage()} = {}) => {
+export const createNodePlatform = () => {
   const platform = {
     interfaces: [
       {address: '192.168.1.50', prefixLength: 24, gateway: null, kind: 'wifi'},
@@ -88,8 +88,8 @@ export const createNodePlatform = ({storage = createMemoryStorage()} = {}) => {
     allowsMulticast: false,
     limitReadSize: maxByteCount => maxByteCount,
 
-    timers: systemTimers,
-    storage,
+    timers: {...systemTimers},
+    storage: new FakeStorage(),
     getRandomBytes: byteCount => new Uint8Array(randomBytes(byteCount)),
     network: {
       requestPermission: async () => platform.permission,

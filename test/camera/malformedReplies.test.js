@@ -31,11 +31,17 @@ import {
 import {createPhotoBytes} from './support/photos';
 
 const SEED = 15_740;
-const STALL_TIMING = {stallTimeoutMs: 250};
+const SHORT_TIMEOUT_MS = 250;
 const corruptLength = fc.oneof(
   fc.constantFrom(0, 7, 8, 11, 12, 2 ** 31, 2 ** 32 - 1),
   fc.nat({max: 8000}),
 );
+
+/** Called after `connect`, where a timeout on a busy machine only costs one more reconnect. */
+const shortenTimeouts = ({timers}) => {
+  timers.setTimeout = (callback, delayMs) =>
+    setTimeout(callback, Math.min(delayMs, SHORT_TIMEOUT_MS));
+};
 
 const checkWithFixtures = (numRuns, ...propertyArguments) =>
   fc.assert(fc.asyncProperty(...propertyArguments).afterEach(closeFixtures), {
@@ -102,11 +108,9 @@ describe('framing', () => {
         fc.constantFrom(...headerIndexes),
         corruptLength,
         async (operationCode, headerIndex, length) => {
-          const {camera, endpoint, sink, waitForPhoto} =
-            await createConnectedFixture('nikon', {
-              medium,
-              timing: STALL_TIMING,
-            });
+          const {camera, endpoint, platform, sink, waitForPhoto} =
+            await createConnectedFixture('nikon', {medium});
+          shortenTimeouts(platform);
           endpoint.faults.corruptNextReply(operationCode, parts => {
             parts[headerIndex].writeUInt32LE(length);
             return parts;
@@ -146,10 +150,11 @@ describe('a bad reply to a download', () => {
     ],
     ['holds no data', 'protocol_error', parts => parts.slice(-1)],
   ])('that %s ends in %s and a reconnect', async (_, errorCode, corrupt) => {
-    const {deliverPhoto, endpoint, sink, states} = await createConnectedFixture(
-      'nikon',
-      {timing: errorCode === 'timeout' ? STALL_TIMING : {}},
-    );
+    const {deliverPhoto, endpoint, platform, sink, states} =
+      await createConnectedFixture('nikon');
+    if (errorCode === 'timeout') {
+      shortenTimeouts(platform);
+    }
     endpoint.faults.corruptNextReply(Operation.GET_PARTIAL_OBJECT, corrupt);
 
     await deliverPhoto();

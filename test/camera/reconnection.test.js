@@ -1,6 +1,6 @@
 // The production intervals, on fake timers. The fake camera runs under the real link logic.
 
-import {createMemoryStorage} from './createMemoryStorage';
+import {FakeStorage} from '../support/fakes/FakeStorage';
 import {createFakeCameraLink} from './FakeCameraLink';
 import {createPhotoSink} from './support/createPhotoSink';
 import {createPhotoBytes} from './support/photos';
@@ -122,7 +122,7 @@ describe('the fake camera', () => {
   it('continues its numbering after a restart', async () => {
     const options = {
       loadPhoto: createPhotoBytes,
-      storage: createMemoryStorage(),
+      storage: new FakeStorage(),
     };
     await createFakeCameraLink(options).takePhoto();
 

@@ -202,6 +202,18 @@ it.each(['canon', 'nikon'])(
   },
 );
 
+it('saves a RAW file of a Sony that turned host-only during the session', async () => {
+  const {camera, takePhoto, waitForPhoto} =
+    await createConnectedFixture('sony-remote');
+
+  camera.properties.set(SAVE_DESTINATION, SonyDestination.HOST);
+  const fileName = takePhoto({formats: ['raw']});
+
+  expect(await waitForPhoto(fileName)).toMatchObject({
+    fileName: 'DSC00001.ARW',
+  });
+});
+
 it('does not release a host-only Canon file that the phone failed to store', async () => {
   const {camera, sink, takePhoto, waitForState} =
     await createConnectedFixture('canon');

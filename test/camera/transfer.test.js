@@ -98,6 +98,23 @@ it('accepts the iOS completion arguments in either order', async () => {
   expect(await deliverPhoto()).toBe('DSC_0001.JPG');
 });
 
+it('disconnects while iOS holds a transaction back', async () => {
+  const {connect, endpoint, link} = await createFixture('nikon', {
+    medium: 'ios-usb',
+    timing: {closeTimeoutMs: 10},
+  });
+  const device = endpoint.open();
+  endpoint.open = () => device;
+  await connect();
+  await new Promise(onHeld => {
+    device.sendCommand = () => new Promise(() => onHeld());
+  });
+
+  await link.disconnect();
+
+  expect(link.getState().status).toBe('idle');
+});
+
 it('repeats a request that the camera answers with busy', async () => {
   const {camera, deliverPhoto, listStatuses} =
     await createConnectedFixture('canon');
@@ -113,17 +130,20 @@ it('repeats a request that the camera answers with busy', async () => {
 
 describe('format warnings', () => {
   it.each([
-    ['raw', 'raw_only'],
-    ['heif', 'heif_only'],
-  ])('warns when a %s shot has no JPEG', async (format, code) => {
-    const {sink, takePhoto, waitForState} =
-      await createConnectedFixture('canon');
+    ...PROFILE_NAMES.map(profile => ['raw', profile, 'raw_only']),
+    ['heif', 'canon', 'heif_only'],
+  ])(
+    'warns when a %s shot of %s has no JPEG',
+    async (format, profile, code) => {
+      const {sink, takePhoto, waitForState} =
+        await createConnectedFixture(profile);
 
-    takePhoto({formats: [format]});
-    await waitForState({warnings: [code]});
+      takePhoto({formats: [format]});
+      await waitForState({warnings: [code]});
 
-    expect(sink.photos).toEqual([]);
-  });
+      expect(sink.photos).toEqual([]);
+    },
+  );
 
   it('clears the warning at the next JPEG', async () => {
     const {deliverPhoto, link, takePhoto, waitForState} =

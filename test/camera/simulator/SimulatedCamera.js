@@ -150,6 +150,7 @@ export class SimulatedCamera extends EventEmitter {
       fileName: `${stem}.${extensions[format]}`,
       format: format === 'jpeg' ? ObjectFormat.JPEG : UNDEFINED_FORMAT,
       bytes: format === 'jpeg' ? buffer : Buffer.from(buffer).reverse(),
+      hasJpeg: formats.includes('jpeg'),
       shotNumber,
       timeMs,
     }));

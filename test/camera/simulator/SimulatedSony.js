@@ -137,7 +137,9 @@ export class SimulatedSony extends SimulatedCamera {
       properties.get(SonyProperty.SAVE_DESTINATION) !== SonyDestination.CARD;
     const isFilteredOut =
       properties.get(SonyProperty.TRANSFER_FORMAT) ===
-        SonyTransferFormat.JPEG && object.format !== ObjectFormat.JPEG;
+        SonyTransferFormat.JPEG &&
+      object.hasJpeg &&
+      object.format !== ObjectFormat.JPEG;
     if (isSentToHost && !isFilteredOut) {
       this.bufferedObjects.push({...object, parent: null});
       this.emit('event', Event.SONY_OBJECT_ADDED, [BUFFER_HANDLE]);

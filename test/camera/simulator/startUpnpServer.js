@@ -8,7 +8,10 @@ const SERVICE_TYPES = {
 };
 
 /** Answers SSDP searches for `brand` and serves its description, on free loopback ports. */
-export const startUpnpServer = async (brand, {requiresSsh = false} = {}) => {
+export const startUpnpServer = async (
+  brand,
+  {requiresSsh = false, onDescriptionRead} = {},
+) => {
   const requestLog = [];
   const ssdpSocket = dgram.createSocket('udp4');
   ssdpSocket.on('message', (message, {address, port}) => {
@@ -20,6 +23,7 @@ export const startUpnpServer = async (brand, {requiresSsh = false} = {}) => {
   });
   const httpServer = http.createServer((request, response) => {
     requestLog.push(`GET ${request.url}`);
+    onDescriptionRead?.();
     const sshSupport = requiresSsh ? 'Enable' : 'Disable';
     response.end(`<root><X_SSH_Support>${sshSupport}</X_SSH_Support></root>`);
   });

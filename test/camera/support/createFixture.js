@@ -18,6 +18,7 @@ const TEST_TIMING = {
   searchIntervalMs: 2,
   probeTimeoutMs: 10,
   pairingSettleMs: 2,
+  closeTimeoutMs: 30_000,
   jpegTimeoutMs: 0,
 };
 const HOTSPOT_INTERFACE = {
