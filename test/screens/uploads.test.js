@@ -13,10 +13,10 @@ const importOffline = async (selection, {credits = 10} = {}) => {
   const params = {eventId: event.id};
   const app = await renderApp({account, route: 'EventDetail', params});
   await press(/Gallery/);
-  await screen.findAllByRole('button', {name: /Import/});
+  await screen.findByText('No photos yet');
   await app.setOnline(false);
   app.services.importPicker.selection = selection;
-  await press(/^Import/);
+  await press('Import');
   await press('Files');
   await screen.findByText(/added to the upload queue/);
   return {account, event, ...app};

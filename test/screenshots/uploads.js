@@ -32,7 +32,7 @@ module.exports = async ({openApp, navigate, capture, t}) => {
 
   const openImport = async eventId => {
     await navigate(page, 'EventDetail', {eventId});
-    await page.getByText(t('events:tabs.Gallery')).last().click();
+    await page.getByText(t('events:detail.tabs.Gallery')).last().click();
     await press(t('events:gallery.import'));
   };
   const importFiles = async files => {

@@ -106,6 +106,29 @@ describe('signing out', () => {
   });
 });
 
+describe('deleting the account', () => {
+  it('erases the photos and records, also of an upload in progress', async () => {
+    await phone.captureMany(5, {sessionId: await startSession()});
+    await advanceTime(80);
+    await phone.queue.eraseAll();
+    await advanceTime(5000);
+
+    expect([
+      ...phone.device.disk.keys(),
+      ...phone.device.values.keys(),
+    ]).toEqual([]);
+  });
+
+  it("leaves another user's photos on the phone", async () => {
+    await phone.capture();
+    await phone.signIn('ben');
+    await phone.queue.eraseAll();
+    await phone.signIn('ada');
+
+    expect(phone.photos).toHaveLength(1);
+  });
+});
+
 describe('a capture session', () => {
   it('reaches the server before its photos when it started offline', async () => {
     phone.setNetwork({isOnline: false});

@@ -5,14 +5,14 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
 import {useApi} from '../api/ApiProvider';
-import {useBalance} from '../api/credits';
+import {creditKeys, useBalance} from '../api/credits';
 import {queryKeys} from '../api/queryKeys';
 import {createRequiredContext} from '../createRequiredContext';
 import {useServices} from '../services/ServicesProvider';
 import {QUEUE_SCOPE} from '../uploads/counts';
 import {createQueueApi} from '../uploads/createQueueApi';
 import UploadQueue from '../uploads/UploadQueue';
-import {useAuth} from './AuthProvider';
+import {useAuth, useSignOutListener} from './AuthProvider';
 
 const INVALIDATION_INTERVAL_MS = 1000;
 const LIST_INTERVAL_MS = 300;
@@ -56,6 +56,8 @@ const useQueueLifecycle = queue => {
       appStateSubscription.remove();
     };
   }, [queue, network, crashReporter]);
+
+  useSignOutListener(({reason}) => reason === 'deleted' && queue.eraseAll());
 };
 
 /** Returns text that changes whenever the queue has changed something on the server. */
@@ -88,7 +90,7 @@ const useServerDataSync = queue => {
       const signature = getServerSignature(view);
       if (signature !== lastSignature) {
         lastSignature = signature;
-        queryClient.invalidateQueries({queryKey: queryKeys.balance});
+        queryClient.invalidateQueries({queryKey: creditKeys.all});
         queryClient.invalidateQueries({queryKey: queryKeys.events});
       }
     });

@@ -31,6 +31,7 @@ export default class QueueStorage {
   #keyPrefix;
   #directory;
   #openSessionIds = new Set();
+  #isErased = false;
 
   constructor({userId, storage, files}) {
     this.#storage = storage;
@@ -108,7 +109,7 @@ export default class QueueStorage {
 
   writeRecord(record) {
     const key = this.#getKey('photo', record.id);
-    return this.#storage.setItem(key, serializeRecord(record));
+    return this.#writeValue(key, serializeRecord(record));
   }
 
   /** Writes the record, or deletes it if it is no longer needed. */
@@ -130,7 +131,7 @@ export default class QueueStorage {
   saveSession(session) {
     this.#trackSession(session);
     const key = this.#getKey('session', session.id);
-    return this.#storage.setItem(key, JSON.stringify(session));
+    return this.#writeValue(key, JSON.stringify(session));
   }
 
   removeSession(id) {
@@ -139,7 +140,23 @@ export default class QueueStorage {
 
   saveSettings(settings) {
     const key = `${this.#keyPrefix}settings`;
-    return this.#storage.setItem(key, JSON.stringify(settings));
+    return this.#writeValue(key, JSON.stringify(settings));
+  }
+
+  /** Deletes everything of this user, and ignores the writes of work that is still ending. */
+  async erase() {
+    this.#isErased = true;
+    const keys = await this.#storage.getAllKeys();
+    await this.#storage.multiRemove(
+      keys.filter(key => key.startsWith(this.#keyPrefix)),
+    );
+    await this.#removeLeftovers(await this.#listFileIds(), []);
+  }
+
+  async #writeValue(key, text) {
+    if (!this.#isErased) {
+      await this.#storage.setItem(key, text);
+    }
   }
 
   #getKey(kind, id) {

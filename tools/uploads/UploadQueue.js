@@ -64,6 +64,13 @@ export default class UploadQueue {
     this.#transfers.cancelAll();
   }
 
+  /** Stops for good and deletes the user's photos and records, as when the account is deleted. */
+  async eraseAll() {
+    await this.#load();
+    this.stop();
+    await this.#storage.erase();
+  }
+
   setNetwork({isOnline, isWifi}) {
     if (isWifi !== this.#conditions.values.isWifi || !isOnline) {
       this.#transfers.rate.reset();

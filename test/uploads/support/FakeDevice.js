@@ -130,6 +130,7 @@ export default class FakeDevice {
       getAllKeys: () => [...values.keys()],
       multiGet: keys => keys.map(key => [key, values.get(key) ?? null]),
       setItem: (key, value) => values.set(key, value),
+      multiRemove: keys => keys.forEach(key => values.delete(key)),
       removeItem: key => values.delete(key),
     };
   }
