@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useChangePassword} from '../tools/api/account';
 import PasswordField from './Account/PasswordField';
+import SubmitButton from './Account/SubmitButton';
 import {useAccountForm} from './Account/useAccountForm';
 import {
-  Button,
-  ErrorBanner,
   Form,
   Header,
   Screen,
@@ -52,12 +51,7 @@ const ChangePassword = ({navigation}) => {
           label={t('password.new')}
           onSubmitEditing={form.submit}
         />
-        <ErrorBanner error={form.error} onRetry={form.submit} />
-        <Button
-          title={t('password.save')}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
+        <SubmitButton form={form} title={t('password.save')} />
       </Form>
     </Screen>
   );

@@ -5,11 +5,10 @@ import {useBalance} from '../tools/api/credits';
 import {useAuth} from '../tools/stores/AuthProvider';
 import {useQueueCounts} from '../tools/stores/UploadsProvider';
 import PasswordField from './Account/PasswordField';
+import SubmitButton from './Account/SubmitButton';
 import {useAccountForm} from './Account/useAccountForm';
 import {
   Banner,
-  Button,
-  ErrorBanner,
   Form,
   Header,
   ListGroup,
@@ -78,13 +77,12 @@ const DeleteAccount = () => {
             onSubmitEditing={form.submit}
           />
         )}
-        <ErrorBanner error={form.error} onRetry={form.submit} />
-        <Button
+        <SubmitButton
+          form={form}
           variant="danger"
           icon="trash-outline"
           title={t('deletion.submit')}
           isLoading={deleteAccount.isPending}
-          onPress={form.submit}
         />
       </Form>
     </Screen>

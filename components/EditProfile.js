@@ -6,16 +6,9 @@ import {useAuth} from '../tools/stores/AuthProvider';
 import EmailField, {normalizeEmail} from './Account/EmailField';
 import NameField from './Account/NameField';
 import PasswordField from './Account/PasswordField';
+import SubmitButton from './Account/SubmitButton';
 import {useAccountForm} from './Account/useAccountForm';
-import {
-  Button,
-  ErrorBanner,
-  Form,
-  Header,
-  Screen,
-  useToast,
-  useUnsavedChangesGuard,
-} from './common';
+import {Form, Header, Screen, useToast, useUnsavedChangesGuard} from './common';
 
 const EditProfile = ({navigation}) => {
   const {t} = useTranslation('account');
@@ -69,12 +62,11 @@ const EditProfile = ({navigation}) => {
             onSubmitEditing={form.submit}
           />
         )}
-        <ErrorBanner error={form.error} onRetry={form.submit} />
-        <Button
+        <SubmitButton
+          form={form}
           title={t('common:actions.save')}
-          isLoading={form.isSubmitting}
+
           disabled={!form.isDirty}
-          onPress={form.submit}
         />
       </Form>
     </Screen>

@@ -2,16 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useRequestPasswordReset} from '../tools/api/account';
 import EmailField, {normalizeEmail} from './Account/EmailField';
+import SubmitButton from './Account/SubmitButton';
 import {useAccountForm} from './Account/useAccountForm';
-import {
-  Button,
-  EmptyState,
-  ErrorBanner,
-  Form,
-  Header,
-  Screen,
-  Text,
-} from './common';
+import {Button, EmptyState, Form, Header, Screen, Text} from './common';
 
 const ResetPassword = ({navigation, route}) => {
   const {t} = useTranslation('account');
@@ -45,12 +38,7 @@ const ResetPassword = ({navigation, route}) => {
             returnKeyType="send"
             onSubmitEditing={form.submit}
           />
-          <ErrorBanner error={form.error} onRetry={form.submit} />
-          <Button
-            title={t('resetPassword.send')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
+          <SubmitButton form={form} title={t('resetPassword.send')} />
         </Form>
       )}
     </Screen>

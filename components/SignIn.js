@@ -9,6 +9,7 @@ import LanguageSheet, {useLanguageName} from './Account/LanguageSheet';
 import {useOpenPrivacyPolicy} from './Account/useOpenPrivacyPolicy';
 import {Banner, Button, Form, Screen} from './common';
 import EmailForm from './SignIn/EmailForm';
+import Glow from './SignIn/Glow';
 import Hero from './SignIn/Hero';
 import SocialButtons from './SignIn/SocialButtons';
 
@@ -24,6 +25,7 @@ const SignIn = () => {
 
   return (
     <Screen>
+      <Glow />
       <Form contentStyle={styles.content}>
         <Hero />
         {signOutReason in SIGN_OUT_TONES && (
@@ -65,11 +67,14 @@ const SignIn = () => {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    justifyContent: 'center',
-    paddingTop: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  footer: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: 'auto',
+  },
 });
 
 export default SignIn;

@@ -3,7 +3,7 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing, tones} from '../../constants/theme';
 import {useFormat} from '../../tools/i18n/useFormat';
-import {Card, Pill, Text} from '../common';
+import {Card, Text} from '../common';
 
 const PRICE_HEIGHT = 36;
 
@@ -19,19 +19,18 @@ const PackCard = ({pack, savingPercent, isBuying, style, ...props}) => {
       aria-busy={isBuying}
       style={[styles.card, style]}
       {...props}>
-      <View style={styles.top}>
-        <View>
-          <Text variant="counter">{formatNumber(pack.credits)}</Text>
+      <View>
+        <Text variant="counter">{formatNumber(pack.credits)}</Text>
+        <View style={styles.captions}>
           <Text variant="caption" color="textMuted">
             {t('packs.unit')}
           </Text>
+          {savingPercent > 0 && (
+            <Text variant="captionStrong" color="success">
+              {t('packs.saving', {percent: savingPercent})}
+            </Text>
+          )}
         </View>
-        {savingPercent > 0 && (
-          <Pill
-            tone="success"
-            label={t('packs.saving', {percent: savingPercent})}
-          />
-        )}
       </View>
       <View style={styles.price}>
         {isBuying ? (
@@ -48,12 +47,11 @@ const PackCard = ({pack, savingPercent, isBuying, style, ...props}) => {
 
 const styles = StyleSheet.create({
   card: {justifyContent: 'space-between', gap: spacing.md, padding: spacing.md},
-  top: {
+  captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-start',
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
   },
   price: {
     minHeight: PRICE_HEIGHT,

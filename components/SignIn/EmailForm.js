@@ -8,8 +8,9 @@ import {useEmailSignIn} from '../../tools/api/account';
 import EmailField from '../Account/EmailField';
 import NameField from '../Account/NameField';
 import PasswordField from '../Account/PasswordField';
+import SubmitButton from '../Account/SubmitButton';
 import {useAccountForm} from '../Account/useAccountForm';
-import {Button, ErrorBanner, SegmentedControl} from '../common';
+import {Button, SegmentedControl} from '../common';
 
 const EmailForm = () => {
   const {t} = useTranslation('account');
@@ -67,11 +68,9 @@ const EmailForm = () => {
           }
         />
       )}
-      <ErrorBanner error={form.error} onRetry={form.submit} />
-      <Button
+      <SubmitButton
+        form={form}
         title={t(isNewAccount ? 'signIn.createAccount' : 'signIn.signIn')}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
       />
     </>
   );
@@ -80,7 +79,8 @@ const EmailForm = () => {
 const styles = StyleSheet.create({
   forgotPassword: {
     alignSelf: 'flex-end',
-    marginVertical: -spacing.md,
+    marginTop: -spacing.md,
+    marginBottom: -spacing.lg,
     paddingHorizontal: 0,
   },
 });

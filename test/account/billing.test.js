@@ -86,19 +86,24 @@ it('tells subscribers of a payment that completes outside a purchase', () => {
 });
 
 it.each([
-  ['ios', 'getPendingTransactionsIOS'],
-  ['android', 'getAvailablePurchases'],
-])('lists only paid unfinished purchases on %s', async (platform, method) => {
-  Platform.OS = platform;
-  Iap[method].mockResolvedValue([
-    transaction,
-    {...transaction, purchaseState: 'pending', purchaseToken: 'unpaid'},
-  ]);
+  ['ios', Iap.getPendingTransactionsIOS],
+  ['android', Iap.getAvailablePurchases],
+])(
+  'lists only paid unfinished purchases on %s',
+  async (platform, listTransactions) => {
+    Platform.OS = platform;
+    listTransactions.mockResolvedValue([
+      transaction,
+      {...transaction, purchaseState: 'pending', purchaseToken: 'unpaid'},
+    ]);
 
-  const purchases = await createBilling().getUnfinishedPurchases();
+    const purchases = await createBilling().getUnfinishedPurchases();
 
-  expect(purchases.map(({receipt}) => receipt)).toEqual(['signed-transaction']);
-});
+    expect(purchases.map(({receipt}) => receipt)).toEqual([
+      'signed-transaction',
+    ]);
+  },
+);
 
 it('finishes a purchase as a consumable', async () => {
   await createBilling().finish({transaction});

@@ -123,7 +123,7 @@ def revoke_apple_grant(refresh_token: str) -> None:
     )
 
 
-@cached(TTLCache(maxsize=8, ttl=KEY_CACHE_SECONDS), lock=Lock())  # type: ignore[untyped-decorator]
+@cached(TTLCache(maxsize=8, ttl=KEY_CACHE_SECONDS), lock=Lock())
 def fetch_key_set(keys_url: str) -> KeySet:
     response = httpx.get(keys_url, timeout=HTTP_TIMEOUT_SECONDS).raise_for_status()
     return JsonWebKey.import_key_set(response.json())
