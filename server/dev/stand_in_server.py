@@ -11,6 +11,7 @@ from types import ModuleType
 from fastapi import FastAPI
 
 from dev import stand_ins
+from dev.cors import allow_browser_preview
 
 
 def import_stand_ins() -> dict[str, ModuleType]:
@@ -24,4 +25,5 @@ def create_app() -> FastAPI:
     app = FastAPI(title="Shutterbeam stand-ins", docs_url=None, redoc_url=None)
     for name, stand_in in import_stand_ins().items():
         app.include_router(stand_in.router, prefix=f"/{name}", include_in_schema=False)
+    allow_browser_preview(app)
     return app
