@@ -5,8 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../constants/theme';
 import {useUploadLogo} from '../../tools/api/branding';
 import {useServices} from '../../tools/services/ServicesProvider';
-import {Button, Card, Row, Text, useErrorToast} from '../common';
-import SliderField from '../common/SliderField';
+import {Button, Card, Row, SliderField, Text, useErrorToast} from '../common';
 import PositionGrid from './PositionGrid';
 
 const SLIDERS = [

@@ -3,8 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {TRACK_GRADIENTS} from '../../constants/presets';
 import {spacing} from '../../constants/theme';
-import {Content, Text} from '../common';
-import SliderField from '../common/SliderField';
+import {Content, SliderField, Text} from '../common';
 
 const formatSignedValue = value => (value > 0 ? `+${value}` : `${value}`);
 

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {useController} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
@@ -11,14 +11,14 @@ import SampleThumbnail from '../Presets/SampleThumbnail';
 const OPTION_WIDTH = 66;
 const RING_WIDTH = 2;
 
-const FilterStrip = ({control}) => {
+const FilterStrip = ({control, onSelect}) => {
   const {t} = useTranslation('presets');
-  const {field} = useController({control, name: 'filter'});
+  const selectedFilter = useWatch({control, name: 'filter'});
   const scrollView = useRef(null);
 
   const revealSelection = () =>
     scrollView.current.scrollTo({
-      x: Math.max(0, FILTERS.indexOf(field.value) - 2) * OPTION_WIDTH,
+      x: Math.max(0, FILTERS.indexOf(selectedFilter) - 2) * OPTION_WIDTH,
       animated: false,
     });
 
@@ -33,13 +33,13 @@ const FilterStrip = ({control}) => {
       style={styles.strip}
       contentContainerStyle={styles.options}>
       {FILTERS.map(filter => {
-        const isSelected = filter === field.value;
+        const isSelected = filter === selectedFilter;
         return (
           <Touchable
             key={filter}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => field.onChange(filter)}
+            onPress={() => !isSelected && onSelect(filter)}
             style={styles.option}>
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <SampleThumbnail

@@ -5,8 +5,14 @@ import {StyleSheet} from 'react-native';
 import {NEUTRAL_GRADE} from '../../constants/presets';
 import {spacing} from '../../constants/theme';
 import {useResetSample, useSample} from '../../tools/api/presets';
-import {Content, ListGroup, ListRow, Text, useErrorToast} from '../common';
-import SliderField from '../common/SliderField';
+import {
+  Content,
+  ListGroup,
+  ListRow,
+  SliderField,
+  Text,
+  useErrorToast,
+} from '../common';
 
 const FilterTab = ({control, onRename, onReset}) => {
   const {t} = useTranslation('presets');

@@ -25,7 +25,7 @@ import Preview from './Preview';
 const TAB_KEYS = ['filter', ...Object.keys(ADJUSTMENT_GROUPS)];
 const SIDE_PANEL_WIDTH = 380;
 // Header, filter strip, tabs and six sliders.
-const CONTROLS_HEIGHT = 560;
+const CONTROLS_HEIGHT = 550;
 
 const PresetForm = ({preset}) => {
   const {t} = useTranslation('presets');
@@ -62,6 +62,13 @@ const PresetForm = ({preset}) => {
     if (namePurpose === 'save') {
       savePreset();
     }
+  };
+
+  const selectFilter = filter => {
+    setValue('filter', filter, {shouldDirty: true});
+    setValue('filterStrength', NEUTRAL_GRADE.filterStrength, {
+      shouldDirty: true,
+    });
   };
 
   const resetGrade = () => {
@@ -107,11 +114,12 @@ const PresetForm = ({preset}) => {
       />
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
         <Preview
+          isErrorHidden={saving.isError}
           control={control}
           style={isLandscape ? styles.fill : {height: previewHeight}}
         />
         <View style={isLandscape ? styles.sidePanel : styles.fill}>
-          <FilterStrip control={control} />
+          <FilterStrip control={control} onSelect={selectFilter} />
           <TabStrip
             tabs={TAB_KEYS.map(key => ({key, title: t(`tabs.${key}`)}))}
             initialKey="light"

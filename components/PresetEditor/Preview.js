@@ -25,7 +25,7 @@ const PreviewImage = ({source, ...props}) => (
   />
 );
 
-const Preview = ({control, style}) => {
+const Preview = ({control, isErrorHidden, style}) => {
   const {t} = useTranslation('presets');
   const [adjustments, filter, filterStrength] = useWatch({
     control,
@@ -73,7 +73,7 @@ const Preview = ({control, style}) => {
       </Pressable>
       <SampleButton style={styles.sampleButton} />
       <ErrorBanner
-        error={error}
+        error={isErrorHidden ? null : error}
         onRetry={() => Promise.all([graded.retry(), original.retry()])}
         style={styles.error}
       />

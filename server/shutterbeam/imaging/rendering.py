@@ -67,7 +67,9 @@ def render_preview(source: SourcePlanes, grade: Grade, watermark: Watermark | No
 def render_sample(data: bytes, frame_size: Size | None = None) -> bytes:
     """Reduce `data` to the size of the editor's preview, or crop it to fill `frame_size`."""
     image = decode_image(data, EDITOR_PREVIEW_LONG_EDGE)
-    return _encode_jpeg(ImageOps.fit(image, frame_size or image.size), SAMPLE_QUALITY)
+    # Faces tend to be in the upper part of a photo.
+    cropped = ImageOps.fit(image, frame_size or image.size, centering=(0.5, 0.25))
+    return _encode_jpeg(cropped, SAMPLE_QUALITY)
 
 
 def _compose_image(planes: GradedPlanes, watermark: Watermark | None) -> Image.Image:

@@ -27,7 +27,7 @@ EDGE_CONTRAST = 24
 NOISE_CONTRAST = 7
 
 # A strip of this many float32 pixels stays in the CPU cache between NumPy operations.
-STRIP_PIXEL_COUNT = 1 << 16
+STRIP_PIXEL_COUNT = 1 << 17
 
 type StripEffect = Callable[[Floats, slice], Floats]
 """Takes the levels (0..255) of a strip and its rows in the plane, and returns the new levels."""

@@ -88,8 +88,10 @@ def apply_watermark(image: Image.Image, watermark: Watermark) -> None:
 
 def _create_layer(watermark: Watermark, photo_size: Size) -> _Layer:
     logo = Image.open(BytesIO(watermark.logo), formats=["PNG"]).convert("RGBA")
+    # `size` ignores the photo's orientation, so portraits and landscapes get the same logo.
+    full_scale = min(max(photo_size) / max(logo.size), min(photo_size) / min(logo.size))
     fitting_scale = min(photo_size[0] / logo.width, photo_size[1] / logo.height)
-    size = scale_size(logo.size, fitting_scale * watermark.size / 100)
+    size = scale_size(logo.size, min(full_scale * watermark.size / 100, fitting_scale))
     free_width, free_height = photo_size[0] - size[0], photo_size[1] - size[1]
     # The margin shrinks to 0 as the logo fills the photo, so an overlay meets the edges.
     margin = min(MARGIN_FRACTION * min(photo_size), free_width / 2, free_height / 2)

@@ -44,6 +44,17 @@ def test_wide_logo_fits_a_portrait_photo():
     assert (left, right) == (0, 400)
 
 
+def test_logo_has_the_same_size_on_portrait_and_landscape_photos():
+    watermark = Watermark(create_logo(), "top_left")
+
+    landscape, portrait = (
+        find_logo_box(render_pixels(Image.new("RGB", size), Grade(), watermark))
+        for size in [(600, 400), (400, 600)]
+    )
+
+    assert portrait == landscape
+
+
 def test_opacity_multiplies_the_alpha_of_the_logo():
     watermark = Watermark(create_logo(color=(255, 255, 255, 128)), "center", opacity=50)
 
