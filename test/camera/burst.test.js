@@ -81,3 +81,19 @@ it('delivers each of 200 shots exactly once from a Sony buffer while the link ho
   expect(sink.listNames()).toEqual(fileNames);
   expect(findForbiddenRequests(camera)).toEqual([]);
 });
+
+it('keeps what arrived and asks for an import when a Sony buffer is cut mid-burst', async () => {
+  const {camera, endpoint, sink, waitForState} =
+    await createConnectedFixture('sony-remote');
+  endpoint.faults.cutAfter(1_000_000);
+
+  const fileNames = shots.map(bytes => camera.takePhoto(bytes));
+  await waitForState({status: 'connected', warnings: ['import_required']});
+
+  expect(sink.photos.length).toBeGreaterThan(0);
+  expect(
+    sink.photos.map(({fileName, bytes}) => toRecord(fileName, bytes)),
+  ).toEqual(
+    sink.photos.map((_, index) => toRecord(fileNames[index], shots[index])),
+  );
+});

@@ -1,3 +1,5 @@
+import {Response, SonyOperation} from '../../modules/camera-link/src/ptp/codes';
+import {waitUntil} from '../support/waitUntil';
 import {createSimulatedCamera} from './simulator/createSimulatedCamera';
 import {
   addNetworkCamera,
@@ -149,6 +151,63 @@ it('asks before fetching older photos from a swapped card', async () => {
   await fixture.waitForState({missedPhotoCount: 5});
 
   expect(fixture.sink.photos).toEqual([]);
+});
+
+it('asks about a swapped card even when the first card started empty', async () => {
+  const fixture = await createConnectedFixture('nikon');
+  const fileName = await fixture.deliverPhoto();
+
+  await interruptLink(fixture, () =>
+    takePhotos(fixture, 5, {timeMs: Date.now() - DAY_MS}),
+  );
+  await fixture.waitForState({missedPhotoCount: 5});
+
+  expect(fixture.sink.listNames()).toEqual([fileName]);
+});
+
+it('asks about a card that is swapped into a connected Sony', async () => {
+  const fixture = await createConnectedFixture('sony-transfer');
+  const fileName = await fixture.deliverPhoto();
+  const {camera} = fixture;
+  camera.deleteFile(fileName);
+  camera.requests = [];
+  await waitUntil(() =>
+    camera.requests.some(
+      ({code, parameters}) =>
+        code === SonyOperation.GET_CAPTURE_DATES && parameters[0] === 1,
+    ),
+  );
+
+  takePhotos(fixture, 5, {timeMs: Date.now() - DAY_MS});
+  await fixture.waitForState({missedPhotoCount: 5});
+
+  expect(fixture.sink.listNames()).toEqual([fileName]);
+});
+
+it('loses no photo when a Sony refuses a listing midway', async () => {
+  const {camera, deliverPhoto, listStatuses} =
+    await createConnectedFixture('sony-transfer');
+  const listDates = camera.handlers.get(SonyOperation.GET_CAPTURE_DATES);
+  let refusalCount = 0;
+  camera.handlers.set(SonyOperation.GET_CAPTURE_DATES, request =>
+    request.parameters[0] === 2 && refusalCount++ < 2
+      ? {code: Response.OPERATION_NOT_SUPPORTED}
+      : listDates(request),
+  );
+
+  await deliverPhoto();
+
+  expect(listStatuses()).not.toContain('reconnecting');
+});
+
+it('reconnects and catches up while the key-value storage is full', async () => {
+  const fixture = await createConnectedFixture('nikon');
+  fixture.platform.storage.setItem = () => Promise.reject(new Error('Full'));
+
+  const fileName = await interruptLink(fixture, fixture.takePhoto);
+  await fixture.waitForPhoto(fileName);
+
+  expect(fixture.sink.listNames()).toEqual([fileName]);
 });
 
 it('uploads no old photo when the first indexing is interrupted', async () => {

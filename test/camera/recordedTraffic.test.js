@@ -28,7 +28,7 @@ import {StreamReader} from '../../modules/camera-link/src/transports/StreamReade
 import {readParameters} from './simulator/encoding';
 import {systemTimers} from './systemTimers';
 
-const {SAMPLE_DATA_DIRECTORY} = process.env;
+const SAMPLE_DATA_DIRECTORY = process.env.SAMPLE_DATA_DIRECTORY;
 const describeWithData = SAMPLE_DATA_DIRECTORY ? describe : describe.skip;
 
 const readText = fileName =>
