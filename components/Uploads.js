@@ -11,6 +11,7 @@ import {
   Button,
   EmptyState,
   ErrorBanner,
+  ErrorState,
   Header,
   LoadingState,
   Screen,
@@ -43,7 +44,7 @@ const Uploads = ({route}) => {
   const gutter = useGutter();
   const onError = useErrorToast();
   const queue = useUploadQueue();
-  const {isLoaded, isOnline} = useUploadStatus();
+  const {isLoaded, isOnline, loadError} = useUploadStatus();
   const {data: event} = useEvent(eventId);
   const resolution = useResolveFailedPhotos();
   const {orphanGroups, ...lists} = useUploadRows(eventId);
@@ -72,8 +73,16 @@ const Uploads = ({route}) => {
         ))}
     </View>
   );
-  const placeholder =
-    !isLoaded || query.isLoading ? (
+  const renderPlaceholder = () => {
+    if (loadError) {
+      return (
+        <ErrorState
+          error={loadError}
+          onRetry={() => queue.start().catch(onError)}
+        />
+      );
+    }
+    return !isLoaded || query.isLoading ? (
       <LoadingState />
     ) : (
       <EmptyState
@@ -82,6 +91,7 @@ const Uploads = ({route}) => {
         message={t(`empty.${filter}.message`)}
       />
     );
+  };
 
   return (
     <Screen
@@ -119,7 +129,7 @@ const Uploads = ({route}) => {
         maintainVisibleContentPosition={{disabled: true}}
         indicatorStyle="white"
         ListHeaderComponent={notices}
-        ListEmptyComponent={placeholder}
+        ListEmptyComponent={renderPlaceholder()}
         contentContainerStyle={{paddingHorizontal: gutter}}
       />
     </Screen>

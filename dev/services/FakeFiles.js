@@ -64,9 +64,9 @@ export class FakeFiles {
     return this.#blobs.get(path)?.text() ?? null;
   }
 
-  async readHead(path, byteCount) {
-    const head = this.getBlob(path).slice(0, byteCount);
-    return new Uint8Array(await head.arrayBuffer());
+  async readRange(path, offset, byteCount) {
+    const range = this.getBlob(path).slice(offset, offset + byteCount);
+    return new Uint8Array(await range.arrayBuffer());
   }
 
   async hash(path) {

@@ -100,6 +100,46 @@ describe('a refused file', () => {
   });
 });
 
+describe('a photo that failed on the server and is not on the phone', () => {
+  let account;
+  let event;
+
+  beforeEach(async () => {
+    account = await createAccount({credits: 10});
+    event = await account.createEvent();
+    // A Huffman table with too many codes passes the upload's checks and fails in grading.
+    const data = await createJpeg();
+    const tableIndex = data.indexOf(Buffer.from([0xff, 0xc4]));
+    data.fill(0xff, tableIndex + 5, tableIndex + 21);
+    await account.uploadPhoto(event.id, {data, fileName: 'FTP_1.JPG'});
+    const params = {eventId: event.id, filter: 'failed'};
+    await renderApp({account, route: 'Uploads', params});
+  });
+
+  it('is listed with the reason', async () => {
+    expect(await screen.findByText(/damaged or incomplete/)).toBeOnTheScreen();
+  });
+
+  it('is handed back to the server by Retry', async () => {
+    const changesPath = `/events/${event.id}/photos?since=`;
+    const {cursor} = await account.api.get(`${changesPath}0`);
+    await press('Retry FTP_1.JPG');
+
+    await waitFor(async () =>
+      expect((await account.api.get(changesPath + cursor)).items).toHaveLength(
+        1,
+      ),
+    );
+  });
+
+  it('can be deleted after a confirmation', async () => {
+    await press('Delete FTP_1.JPG');
+    await press('Delete');
+
+    expect(await screen.findByText('No failed photos')).toBeOnTheScreen();
+  });
+});
+
 it('uploads a failed photo after Retry all', async () => {
   const {account, event, services, setOnline} = await importOffline(
     await createSelection(),

@@ -76,6 +76,19 @@ describe('a restart', () => {
     expect(phone.counts.orphaned).toBe(1);
   });
 
+  it('starts, and keeps the file, when one file cannot be recovered', async () => {
+    await phone.queue.setMode('offline');
+    await phone.captureMany(2);
+    deleteRecords();
+    jest.spyOn(phone.device, 'readFile').mockImplementationOnce(() => {
+      throw new Error('Input/output error');
+    });
+    await phone.launch();
+
+    expect(phone.photos).toMatchObject([{fileName: '2.JPG'}]);
+    expect(phone.device.listFiles('originals')).toHaveLength(2);
+  });
+
   it('deletes a file that was never committed', async () => {
     await phone.writeShot(phone.createShot());
     await phone.launch();

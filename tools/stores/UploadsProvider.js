@@ -106,7 +106,12 @@ const UploadsProvider = ({children}) => {
   const [queue] = useState(
     () =>
       new UploadQueue({
-        ...{userId, storage, files, images, timers, createId},
+        userId,
+        storage,
+        files,
+        images,
+        timers,
+        createId,
         api: createQueueApi(client, uploadFile),
         onError: error => crashReporter.report(error),
       }),

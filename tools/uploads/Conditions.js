@@ -5,6 +5,7 @@ export default class Conditions {
   values = {
     ...DEFAULT_SETTINGS,
     isLoaded: false,
+    loadError: null,
     isStarted: false,
     isAuthorized: true,
     hasNetwork: true,

@@ -28,12 +28,14 @@ const serializeRecord = ({activity, hasPreview, ...storedFields}) =>
 export default class QueueStorage {
   #storage;
   #files;
+  #onError;
   #keyPrefix;
   #directory;
   #openSessionIds = new Set();
   #isErased = false;
 
-  constructor({userId, storage, files}) {
+  constructor({userId, storage, files, onError}) {
+    this.#onError = onError;
     this.#storage = storage;
     this.#files = files;
     this.#keyPrefix = `uploads:v${FORMAT_VERSION}:${userId}:`;
@@ -55,12 +57,17 @@ export default class QueueStorage {
     sessions.forEach(session => this.#trackSession(session));
 
     const recordedIds = new Set(records.map(record => record.id));
-    for (const id of ids.originals) {
-      if (!recordedIds.has(id)) {
-        records.push(await this.#recoverRecord(id));
-      }
+    const unrecordedIds = ids.originals.filter(id => !recordedIds.has(id));
+    // One bad file must not keep the queue from starting. It stays for the next start.
+    await this.#removeLeftovers(ids, records, unrecordedIds).catch(
+      this.#onError,
+    );
+    for (const id of unrecordedIds) {
+      await this.#recoverRecord(id).then(
+        record => records.push(record),
+        this.#onError,
+      );
     }
-    await this.#removeLeftovers(ids, records);
     const previewIds = new Set(ids.previews);
     return {
       settings: {...DEFAULT_SETTINGS, ...settings},
@@ -92,8 +99,15 @@ export default class QueueStorage {
     return this.#files.writeText(
       this.getPath('manifests', id),
       JSON.stringify({
-        ...{id, eventId, sessionId, isSessionDetached, source},
-        ...{fileName, takenAt, receivedAt, isHidden},
+        id,
+        eventId,
+        sessionId,
+        isSessionDetached,
+        source,
+        fileName,
+        takenAt,
+        receivedAt,
+        isHidden,
       }),
     );
   }
@@ -190,7 +204,9 @@ export default class QueueStorage {
 
   async #buildRecord(manifest) {
     const path = this.getPath('originals', manifest.id);
-    const exif = readExif(await this.#files.readHead(path, EXIF_HEAD_BYTES));
+    const exif = readExif(
+      await this.#files.readRange(path, 0, EXIF_HEAD_BYTES),
+    );
     return createRecord({
       ...manifest,
       byteCount: await this.#files.getSize(path),
@@ -214,17 +230,16 @@ export default class QueueStorage {
       isHalted: true,
       error: 'event_not_found',
     };
-    const record = await this.#buildRecord({
+    return this.#buildRecord({
       ...manifest,
       mayBeOnServer: true,
       hasUnsentVisibility: Boolean(manifest.isHidden),
     });
-    await this.saveRecord(record);
-    return record;
   }
 
-  async #removeLeftovers(ids, records) {
-    const collectIds = list => new Set(list.map(record => record.id));
+  async #removeLeftovers(ids, records, unrecordedIds = []) {
+    const collectIds = list =>
+      new Set([...unrecordedIds, ...list.map(record => record.id)]);
     const unfinishedIds = collectIds(records.filter(item => !isFinished(item)));
     const keptIds = {
       partial: new Set(),

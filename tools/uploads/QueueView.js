@@ -31,11 +31,16 @@ export default class QueueView {
 
   getStatus() {
     const {isOnline, areOriginalsHeld, values} = this.#context.conditions;
-    const {mode, isProxyFirst, isWifiOnly} = values;
-    const {isLoaded, isBlockedByCredits, isStorageFull} = values;
     return {
-      ...{mode, isProxyFirst, isWifiOnly, isLoaded, isOnline},
-      ...{isBlockedByCredits, isStorageFull, areOriginalsHeld},
+      isOnline,
+      areOriginalsHeld,
+      mode: values.mode,
+      isProxyFirst: values.isProxyFirst,
+      isWifiOnly: values.isWifiOnly,
+      isLoaded: values.isLoaded,
+      loadError: values.loadError,
+      isBlockedByCredits: values.isBlockedByCredits,
+      isStorageFull: values.isStorageFull,
     };
   }
 
@@ -66,8 +71,18 @@ export default class QueueView {
       const {eventId, photoId, fileName, takenAt, byteCount} = record;
       const {stage, attempts, error, isHalted, isHidden} = record;
       this.#photosByRecord.set(record, {
-        ...{id, eventId, photoId, fileName, takenAt, byteCount},
-        ...{status, stage, attempts, error, isHalted, isHidden},
+        id,
+        eventId,
+        photoId,
+        fileName,
+        takenAt,
+        byteCount,
+        status,
+        stage,
+        attempts,
+        error,
+        isHalted,
+        isHidden,
         canRetry: isRetryable(record),
         isAwaitingRetry: record.activity === 'backoff',
         thumbnailUri: record.hasPreview

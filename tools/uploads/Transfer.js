@@ -1,5 +1,6 @@
 import {MAX_FILE_BYTES, STALL_TIMEOUT_MS} from './constants';
 import {UploadError} from './errors';
+import {isTruncatedJpeg} from './isTruncatedJpeg';
 import {Stage} from './photoRecord';
 
 const createFields = (record, variant) => ({
@@ -80,9 +81,18 @@ export default class Transfer {
   }
 
   async #prepareProxy() {
+    const {files, photos, storage} = this.#context;
     const {id} = this.job;
-    if (!(await this.#context.photos.prepareProxy(id))) {
-      throw new UploadError('preview_failed', `Photo ${id} has no preview`);
+    const path = storage.getPath('originals', id);
+    const [isRendered, isTruncated] = await Promise.all([
+      photos.prepareProxy(id),
+      isTruncatedJpeg(files, path, photos.get(id).byteCount),
+    ]);
+    if (!isRendered || isTruncated) {
+      throw new UploadError(
+        'preview_failed',
+        `Photo ${id} has no usable proxy`,
+      );
     }
   }
 

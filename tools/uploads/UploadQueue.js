@@ -29,11 +29,19 @@ export default class UploadQueue {
   constructor(options) {
     const {userId, api, files, images, timers, createId, onError} = options;
     const onChange = () => this.#scheduleAdvance();
-    const storage = new QueueStorage({userId, files, storage: options.storage});
+    const storage = new QueueStorage({
+      userId,
+      files,
+      onError,
+      storage: options.storage,
+    });
     const conditions = new Conditions(onChange);
     const photos = new PhotoRepository({
-      ...{storage, files, images},
-      ...{onChange, onError},
+      storage,
+      files,
+      images,
+      onChange,
+      onError,
     });
     const sessions = new SessionOutbox({api, storage});
     const context = {api, files, timers, storage, conditions, photos, sessions};
@@ -196,10 +204,11 @@ export default class UploadQueue {
       ({settings, sessions, records}) => {
         this.#photos.restore(records);
         this.#sessions.restore(sessions);
-        this.#conditions.update({...settings, isLoaded: true});
+        this.#conditions.update({...settings, isLoaded: true, loadError: null});
       },
       error => {
         this.#loading = null;
+        this.#conditions.update({loadError: error});
         throw error;
       },
     );

@@ -10,7 +10,8 @@
  * @property {(path: string) => Promise<{write: Function, close: Function}>} openWriter
  * @property {(path: string, text: string) => Promise<void>} writeText
  * @property {(path: string) => Promise<string | null>} readText Null for a missing file.
- * @property {(path: string, byteCount: number) => Promise<Uint8Array>} readHead
+ * @property {(path: string, offset: number, byteCount: number) => Promise<Uint8Array>} readRange
+ *   Returns fewer bytes at the end of the file.
  * @property {(path: string) => Promise<string>} hash SHA-256 in lower-case hexadecimal.
  * @property {(sourcePath: string, targetPath: string) => Promise<void>} move Atomic; overwrites.
  * @property {(path: string) => Promise<void>} remove Ignores a missing file.

@@ -109,7 +109,11 @@ export default class FakeDevice {
       },
       writeText: (path, text) => disk.set(path, text),
       readText: path => disk.get(path) ?? null,
-      readHead: path => Buffer.from(this.readFile(path).text),
+      readRange: (path, offset, byteCount) =>
+        Buffer.from(this.readFile(path).text).subarray(
+          offset,
+          offset + byteCount,
+        ),
       hash: path => `hash of ${this.readFile(path).text}`,
       move: (sourcePath, targetPath) => {
         disk.set(targetPath, this.readFile(sourcePath).text);

@@ -186,12 +186,17 @@ export default class FakeServer {
       this.photos.push(photo);
     }
     this.#changePhoto(photo, {
-      ...{key, userId, eventId, sessionId, fileName, sha256, ...original},
-      ...{
-        status: 'processing',
-        error: null,
-        isHidden: Boolean(photo.isHidden || fields.isHidden),
-      },
+      key,
+      userId,
+      eventId,
+      sessionId,
+      fileName,
+      sha256,
+      ...original,
+
+      status: 'processing',
+      error: null,
+      isHidden: Boolean(photo.isHidden || fields.isHidden),
     });
     setTimeout(() => this.#grade(photo, failsGrading), GRADING_MS);
     return photo;

@@ -35,8 +35,11 @@ const createFiles = resolvePath => ({
   writeText: (path, text) => fs.writeFile(resolvePath(path), text),
   readText: path =>
     fs.readFile(resolvePath(path), 'utf8').catch(ignoreMissingFile),
-  readHead: async (path, byteCount) => {
-    const stream = createReadStream(resolvePath(path), {end: byteCount - 1});
+  readRange: async (path, offset, byteCount) => {
+    const stream = createReadStream(resolvePath(path), {
+      start: offset,
+      end: offset + byteCount - 1,
+    });
     return Buffer.concat(await stream.toArray());
   },
   hash: async path =>
@@ -51,7 +54,8 @@ const createFiles = resolvePath => ({
 /** @returns {import('../../../tools/uploads/types').Images} */
 const createImages = resolvePath => ({
   resize: async (sourcePath, targetPath, {longEdge, quality}) => {
-    const image = sharp(resolvePath(sourcePath));
+    // Like a phone's decoder, this accepts a truncated file.
+    const image = sharp(resolvePath(sourcePath), {failOn: 'none'});
     const {autoOrient: uprightSize} = await image.metadata();
     await image
       .autoOrient()

@@ -48,10 +48,12 @@ export const files = {
     return file.exists ? file.text() : null;
   },
 
-  readHead: async (path, byteCount) => {
+  readRange: async (path, offset, byteCount) => {
     const handle = getFile(path).open(FileMode.ReadOnly);
     try {
-      return handle.readBytes(Math.min(byteCount, handle.size));
+      const availableCount = handle.size - offset;
+      handle.offset = offset;
+      return handle.readBytes(Math.min(byteCount, availableCount));
     } finally {
       handle.close();
     }
