@@ -35,6 +35,10 @@ services:
     command: celery --app shutterbeam.worker worker --queues bulk --concurrency 2
     cpu_shares: 64
 
+  delivery-worker:
+    <<: *process
+    command: celery --app shutterbeam.worker worker --queues delivery --pool threads --concurrency 8
+
   beat:
     <<: *process
     command: celery --app shutterbeam.worker beat --schedule /var/lib/shutterbeam/beat-schedule

@@ -105,6 +105,10 @@ class Stack:
             "api": self.create_api_command("dev.main:create_dev_app", self.ports.api),
             "live_worker": [*worker, "--queues", "live", "--concurrency", "2"],
             "bulk_worker": ["nice", "-n", "19", *worker, "--queues", "bulk", "--concurrency", "1"],
+            "delivery_worker": [
+                *worker,
+                *("--queues", "delivery", "--pool", "threads", "--concurrency", "8"),
+            ],
             "beat": [*celery, "beat", "--schedule", str(self.data_directory / "beat-schedule")],
         }
 

@@ -17,7 +17,7 @@ import shutterbeam.models  # noqa: F401
 from shutterbeam.core.database import create_session, get_current_time
 from shutterbeam.core.logs import configure_logging
 from shutterbeam.core.redis_client import get_redis
-from shutterbeam.core.tasks import BULK_QUEUE, LIVE_QUEUE
+from shutterbeam.core.tasks import QUEUES
 from shutterbeam.photos.models import Photo, PhotoStatus
 
 QUANTILES = (0.5, 0.95)
@@ -26,7 +26,7 @@ QUANTILE_WINDOW = timedelta(minutes=5)
 
 def measure_queue_depth() -> GaugeMetricFamily:
     gauge = GaugeMetricFamily("shutterbeam_queue_depth", "Tasks waiting", labels=["queue"])
-    for queue in (LIVE_QUEUE, BULK_QUEUE):
+    for queue in QUEUES:
         gauge.add_metric([queue], cast(int, get_redis().llen(queue)))
     return gauge
 

@@ -5,8 +5,15 @@ from shutterbeam.core.logs import configure_logging
 from shutterbeam.core.mail import get_mail_settings
 from shutterbeam.core.settings import get_settings
 from shutterbeam.credits.settings import get_credit_settings
+from shutterbeam.line.settings import get_line_settings
 
-SETTINGS_LOADERS = [get_settings, get_mail_settings, get_account_settings, get_credit_settings]
+SETTINGS_LOADERS = [
+    get_settings,
+    get_mail_settings,
+    get_account_settings,
+    get_credit_settings,
+    get_line_settings,
+]
 
 
 def prepare_process() -> None:

@@ -15,6 +15,9 @@ logger = logging.getLogger(__name__)
 LIVE_QUEUE = "live"
 # A separate low-priority worker consumes this queue, so its tasks never delay a live photo.
 BULK_QUEUE = "bulk"
+# Calls to LINE wait on the network, so a worker with a thread pool consumes them.
+DELIVERY_QUEUE = "delivery"
+QUEUES = (LIVE_QUEUE, BULK_QUEUE, DELIVERY_QUEUE)
 
 celery_app = Celery("shutterbeam")
 celery_app.add_defaults(

@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from shutterbeam.core.database import get_current_time
-from shutterbeam.core.tasks import BULK_QUEUE, LIVE_QUEUE
+from shutterbeam.core.tasks import QUEUES
 from shutterbeam.worker import app as celery_app
 
 MAX_TASK_COUNT = 10_000
@@ -15,7 +15,7 @@ class TaskRunner:
         self.pending_messages = []
 
     def receive_messages(self):
-        for queue in (LIVE_QUEUE, BULK_QUEUE):
+        for queue in QUEUES:
             while message := self.channel.basic_get(queue, no_ack=True):
                 self.pending_messages.append(message)
 
