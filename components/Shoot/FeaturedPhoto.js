@@ -11,7 +11,6 @@ import {
   Banner,
   Card,
   Icon,
-  IconButton,
   Pill,
   ProgressBar,
   Text,
@@ -64,12 +63,13 @@ const PhotoFailure = ({photo}) => {
   const queue = useUploadQueue();
   const getErrorMessage = useErrorMessage();
   const showError = useErrorToast();
+  const retry = () => queue.retry(photo.id).catch(showError);
   return (
     <Banner
       tone="danger"
       message={getErrorMessage(photo.error)}
       actionLabel={t('actions.retry')}
-      onAction={() => queue.retry(photo.id).catch(showError)}
+      onAction={photo.canRetry ? retry : undefined}
       style={styles.failure}
     />
   );
@@ -93,23 +93,33 @@ const FeaturedPhoto = ({photo, onShowLatest}) => {
       </Card>
     );
   }
+  const action = photo.isHidden ? 'show' : 'hide';
   return (
     <>
       <View style={styles.frame}>
         <LocalThumbnail photo={photo} isUncropped />
         <PhotoStatus photo={photo} />
         {onShowLatest && (
-          <Touchable onPress={onShowLatest} style={styles.latestButton}>
-            <Pill isOverPhoto icon="arrow-undo" label={t('photo.showLatest')} />
+          <Touchable onPress={onShowLatest} style={styles.overlayButton}>
+            <Pill
+              isOverPhoto
+              icon="arrow-undo"
+              label={t('photo.showLatest')}
+              style={styles.buttonPill}
+            />
           </Touchable>
         )}
-        <IconButton
-          icon={photo.isHidden ? 'eye-outline' : 'eye-off-outline'}
-          label={t(photo.isHidden ? 'photo.show' : 'photo.hide')}
-          size={sizes.icon}
+        <Touchable
+          aria-label={t(`photo.${action}Label`)}
           onPress={() => toggleHidden(photo)}
-          style={styles.hideButton}
-        />
+          style={[styles.overlayButton, styles.hideButton]}>
+          <Pill
+            isOverPhoto
+            icon={photo.isHidden ? 'eye' : 'eye-off'}
+            label={t(`photo.${action}`)}
+            style={styles.buttonPill}
+          />
+        </Touchable>
       </View>
       {photo.status === 'failed' && <PhotoFailure photo={photo} />}
     </>
@@ -135,18 +145,11 @@ const styles = StyleSheet.create({
   },
   pill: {flexShrink: 1},
   progress: {position: 'absolute', left: 0, right: 0, bottom: 0},
-  latestButton: {
-    position: 'absolute',
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
+  overlayButton: {position: 'absolute', padding: spacing.sm},
+  hideButton: {right: 0},
+  buttonPill: {
+    minHeight: sizes.touchTarget - 2 * spacing.sm,
     paddingHorizontal: spacing.md,
-  },
-  hideButton: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    backgroundColor: colors.scrim,
-    borderRadius: radii.pill,
   },
   failure: {marginTop: spacing.sm},
 });

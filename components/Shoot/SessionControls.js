@@ -25,15 +25,16 @@ const SessionControls = ({session}) => {
   const showError = useErrorToast();
   const queue = useUploadQueue();
   const {mode} = useUploadStatus();
-  const {total, unsent} = useSessionCounts(session.id);
+  const {total, pending, unsentOriginals} = useSessionCounts(session.id);
   const onCameraCount = useCameraSession(state => state.link.pendingPhotoCount);
   const endSession = useCameraSession(state => state.endSession);
   const [isPocketMode, setIsPocketMode] = useState(false);
 
   const confirmEnd = async () => {
+    const unsentCount = pending + unsentOriginals;
     const sentences = [
       t('end.message'),
-      unsent > 0 && t('end.unsent', {count: unsent}),
+      unsentCount > 0 && t('end.unsent', {count: unsentCount}),
       onCameraCount > 0 && t('end.onCamera', {count: onCameraCount}),
     ];
     const isConfirmed = await confirm({

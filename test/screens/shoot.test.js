@@ -3,6 +3,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import sharp from 'sharp';
 
 import {openTab} from '../../tools/navigation';
 import {createAccount} from '../support/api';
@@ -18,6 +19,22 @@ const openShoot = () => act(async () => openTab('Shoot'));
 
 const listPhotos = async ({account, event}) =>
   (await account.api.get(`/events/${event.id}/photos`)).items;
+
+/** An uploadFile service that reports `fraction` and then waits to be aborted. */
+const createStalledUpload =
+  fraction =>
+  ({onProgress, signal}) =>
+    new Promise((resolve, reject) => {
+      onProgress(fraction);
+      signal.addEventListener('abort', () => reject(new Error('Aborted')));
+    });
+
+/** Noise does not compress, so this is large enough to be sent as a proxy first. */
+const createLargeJpeg = async () => {
+  const noise = {type: 'gaussian', mean: 128, sigma: 40};
+  const create = {width: 2400, height: 1600, channels: 3, noise};
+  return new Uint8Array(await sharp({create}).jpeg({quality: 95}).toBuffer());
+};
 
 describe('without a session', () => {
   it('asks for an event and then for a camera', async () => {
@@ -86,6 +103,36 @@ describe('photos', () => {
     await press('Live', 'radio');
 
     await expectThumbnails(2, 'Ready');
+  });
+
+  it('shows the upload progress of the latest photo', async () => {
+    const overrideServices = () => ({
+      uploadFile: createStalledUpload(0.64),
+    });
+    const {takePhotos} = await startShooting({overrideServices});
+
+    await takePhotos(1);
+
+    expect(await screen.findByText('IMG_0001 · 64%')).toBeOnTheScreen();
+  });
+
+  it('counts an original that is still to send after its proxy', async () => {
+    const overrideServices = ({uploadFile}) => ({
+      uploadFile: request =>
+        request.fields.variant === 'proxy'
+          ? uploadFile(request)
+          : createStalledUpload(0)(request),
+    });
+    const {takePhotos} = await startShooting({
+      overrideServices,
+      linkOptions: {loadPhoto: createLargeJpeg},
+    });
+
+    await takePhotos(1);
+
+    expect(
+      await screen.findByText('1 original still to send'),
+    ).toBeOnTheScreen();
   });
 
   it('shows why a photo failed', async () => {

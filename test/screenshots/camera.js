@@ -1,6 +1,7 @@
 const {createAccount} = require('../support/api');
 
 const UPLOAD_ROUTE = /\/events\/[^/]+\/photos$/;
+const SLOW_UPLOAD_BYTES_PER_SECOND = 15_000;
 
 const getDate = dayOffset =>
   new Date(Date.now() + dayOffset * 86_400_000).toISOString().slice(0, 10);
@@ -69,6 +70,24 @@ module.exports = async ({openApp, navigate, capture, t}) => {
     await press(t('actions.close'));
   };
 
+  const captureSlowUpload = async () => {
+    const devTools = await page.context().newCDPSession(page);
+    const limitUploadRate = uploadThroughput =>
+      devTools.send('Network.emulateNetworkConditions', {
+        offline: false,
+        latency: 0,
+        downloadThroughput: -1,
+        uploadThroughput,
+      });
+    await devTools.send('Network.enable');
+    await limitUploadRate(SLOW_UPLOAD_BYTES_PER_SECOND);
+    await takePhotos(1);
+    await waitForText(/DSC_0020 · [4-9]\d%/);
+    await capture(page, 'shoot-uploading');
+    await limitUploadRate(-1);
+    await waitForCount('ready', 19);
+  };
+
   const captureUploads = async () => {
     await capture(page, 'shoot-empty');
     await takePhotos(12);
@@ -96,8 +115,10 @@ module.exports = async ({openApp, navigate, capture, t}) => {
     await page.unroute(UPLOAD_ROUTE);
     await waitForCount('ready', 18);
 
+    await captureSlowUpload();
+
     await press(/DSC_0015/);
-    await press(t('camera:photo.hide'));
+    await press(t('camera:photo.hideLabel'));
     await capture(page, 'shoot-hidden');
     await press(t('camera:photo.showLatest'));
   };
@@ -125,6 +146,7 @@ module.exports = async ({openApp, navigate, capture, t}) => {
     await callCamera('dropLink');
     await waitForText(t('camera:reconnecting'));
     await capture(page, 'shoot-reconnecting');
+    // A failed connection reaches the same state as two minutes of retries.
     await callCamera('connect', 'nikon', 'wifi', {}).catch(() => {});
     await waitForText(t('camera:disconnected.title'));
     await capture(page, 'shoot-disconnected');

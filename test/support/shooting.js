@@ -7,14 +7,23 @@ import {createCameraServices} from './services/camera';
 
 /**
  * Opens Connect camera for a new event of a new account. `linkOptions` go to
- * the FakeCameraLink. Resolves to renderApp's result, `account`, `event`,
+ * the FakeCameraLink, and `overrideServices(services)` returns replacements.
+ * Resolves to renderApp's result, `account`, `event`,
  * `cameraLink` and `takePhotos(count, options)`.
  */
-export const openConnectCamera = async ({credits = 10, linkOptions} = {}) => {
+export const openConnectCamera = async ({
+  credits = 10,
+  linkOptions,
+  overrideServices,
+} = {}) => {
   const account = await createAccount({credits});
   const event = await account.createEvent();
   const services = await createTestServices({account});
-  Object.assign(services, createCameraServices(services, linkOptions));
+  Object.assign(
+    services,
+    createCameraServices(services, linkOptions),
+    overrideServices?.(services),
+  );
   const {cameraLink} = services;
   const app = await renderApp({
     services,

@@ -82,7 +82,7 @@ const useDisconnectVibration = store => {
 
 /** Owns the capture session, so that it keeps running on every screen. */
 const CameraSessionProvider = ({children}) => {
-  const {cameraLink, crashReporter, storage} = useServices();
+  const {cameraLink, crashReporter, storage, timers} = useServices();
   const userId = useAuth(state => state.user?.id);
   const queue = useUploadQueue();
   const {isStorageFull} = useUploadStatus();
@@ -92,6 +92,7 @@ const CameraSessionProvider = ({children}) => {
       cameraLink,
       queue,
       storage,
+      timers,
       userId,
       onError: error => crashReporter.report(error),
     }),

@@ -11,6 +11,7 @@ import {
  * photos may belong to another job, so the session ends instead.
  */
 export const MAX_RESUME_INTERVAL_MS = 3 * 60 * 60 * 1000;
+const HEARTBEAT_INTERVAL_MS = 60_000;
 
 /**
  * @typedef {object} CameraSession
@@ -34,27 +35,22 @@ export const createCameraSessionStore = ({
   cameraLink,
   queue,
   storage,
+  timers,
   userId,
   onError,
 }) => {
   const storageKey = `cameraSession.${userId}`;
   let lastActiveTime = 0;
+  let heartbeatTimerId = null;
   // Incremented whenever an operation in progress becomes obsolete.
   let generation = 0;
 
   return createStore((set, get) => {
-    const saveActivity = () => {
-      const {session} = get();
-      if (session) {
-        lastActiveTime = Date.now();
-        storage
-          .setItem(storageKey, JSON.stringify({session, lastActiveTime}))
-          .catch(onError);
-      }
+    const saveSession = () => {
+      lastActiveTime = Date.now();
+      const stored = {session: get().session, lastActiveTime};
+      storage.setItem(storageKey, JSON.stringify(stored)).catch(onError);
     };
-
-    const isExpired = () =>
-      Date.now() - lastActiveTime > MAX_RESUME_INTERVAL_MS;
 
     const createLinkOptions = (eventId, getSessionId) => ({
       inventoryKey: eventId,
@@ -77,8 +73,30 @@ export const createCameraSessionStore = ({
       ]);
     };
 
-    const expireSession = () =>
-      endSession(new Date(lastActiveTime).toISOString());
+    /** Returns false, and ends the session, if the camera has been away for too long. */
+    const checkResumable = () => {
+      const isResumable = Date.now() - lastActiveTime <= MAX_RESUME_INTERVAL_MS;
+      if (!isResumable) {
+        endSession(new Date(lastActiveTime).toISOString()).catch(onError);
+      }
+      return isResumable;
+    };
+
+    const recordActivity = () => {
+      if (get().session && checkResumable()) {
+        saveSession();
+      }
+    };
+
+    // A suspended app still reports `connected`, so only a gap in this heartbeat reveals it.
+    const scheduleHeartbeat = () => {
+      heartbeatTimerId = timers.setTimeout(() => {
+        scheduleHeartbeat();
+        if (get().link.status === LinkStatus.CONNECTED) {
+          recordActivity();
+        }
+      }, HEARTBEAT_INTERVAL_MS);
+    };
 
     const restoreSession = async () => {
       const startGeneration = generation;
@@ -89,8 +107,7 @@ export const createCameraSessionStore = ({
       const {id, eventId, camera} = stored.session;
       lastActiveTime = stored.lastActiveTime;
       set({session: stored.session});
-      if (isExpired()) {
-        await expireSession();
+      if (!checkResumable()) {
         return;
       }
       cameraLink
@@ -103,13 +120,10 @@ export const createCameraSessionStore = ({
     };
 
     const handleLinkState = link => {
-      const statuses = [link.status, get().link.status];
+      const wasConnected = get().link.status === LinkStatus.CONNECTED;
       set({link});
-      if (
-        statuses[0] !== statuses[1] &&
-        statuses.includes(LinkStatus.CONNECTED)
-      ) {
-        saveActivity();
+      if (wasConnected !== (link.status === LinkStatus.CONNECTED)) {
+        recordActivity();
       }
     };
 
@@ -156,15 +170,15 @@ export const createCameraSessionStore = ({
 
       /** Resumes a stored session. The returned function disconnects and leaves it stored. */
       start: () => {
-        const unsubscribeState = cameraLink.onState(handleLinkState);
-        const unsubscribePhoto = cameraLink.onPhoto(saveActivity);
+        const unsubscribe = cameraLink.onState(handleLinkState);
+        scheduleHeartbeat();
         restoreSession()
           .catch(onError)
           .finally(() => set({isLoaded: true}));
         return () => {
           generation += 1;
-          unsubscribeState();
-          unsubscribePhoto();
+          unsubscribe();
+          timers.clearTimeout(heartbeatTimerId);
           cameraLink.disconnect();
         };
       },
@@ -183,7 +197,7 @@ export const createCameraSessionStore = ({
           await ending;
           assertCurrent(startGeneration);
           set({session: await openSession(event, request), pendingEvent: null});
-          saveActivity();
+          saveSession();
         } catch (error) {
           if (generation === startGeneration) {
             await endSession();
@@ -202,12 +216,7 @@ export const createCameraSessionStore = ({
       /** Has no effect unless the link of a session is down. */
       reconnect: () => {
         const {session, link} = get();
-        if (!session || !isLinkDown(link)) {
-          return;
-        }
-        if (isExpired()) {
-          expireSession().catch(onError);
-        } else {
+        if (session && isLinkDown(link) && checkResumable()) {
           cameraLink.reconnect().catch(ignoreLinkError);
         }
       },
