@@ -1,4 +1,3 @@
-const fs = require('node:fs');
 const path = require('node:path');
 
 const esbuild = require('esbuild');
@@ -13,10 +12,10 @@ const pagesDirectory = path.join(
  * Bundles each script and style sheet in guests/web/pages, with the npm
  * libraries, icons and font that it imports, into `outputDirectory`.
  */
-const buildGuestPages = outputDirectory => {
+const buildGuestPages = outputDirectory =>
   esbuild.buildSync({
     absWorkingDir: pagesDirectory,
-    entryPoints: ['./*.js', './*.css'],
+    entryPoints: ['./*.js', './*.css', './*.png'],
     outdir: outputDirectory,
     bundle: true,
     minify: true,
@@ -25,14 +24,9 @@ const buildGuestPages = outputDirectory => {
     target: ['chrome102', 'firefox98', 'safari15.4'],
     // The package's export map does not list its SVG files.
     alias: {icons: path.join(rootDirectory, 'node_modules/ionicons/dist/svg')},
-    loader: {'.svg': 'dataurl', '.woff2': 'file'},
+    loader: {'.png': 'copy', '.svg': 'dataurl', '.woff2': 'file'},
     // base.html preloads the font by name.
     assetNames: '[name]',
   });
-  fs.copyFileSync(
-    path.join(pagesDirectory, 'favicon.svg'),
-    path.join(outputDirectory, 'favicon.svg'),
-  );
-};
 
 module.exports = {buildGuestPages};

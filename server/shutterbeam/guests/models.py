@@ -28,4 +28,8 @@ class RemovalRequest(Record):
     visitor_id: Mapped[UUID]
     reason: Mapped[str]
 
-    photo: Mapped[Photo] = relationship(lazy="raise")
+    photo: Mapped[Photo] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def owner_id(self) -> UUID:
+        return self.photo.owner_id

@@ -12,6 +12,7 @@ from shutterbeam.faces.models import GuestFace
 from shutterbeam.faces.service import list_candidate_photos, select_matched_photos
 from shutterbeam.guests.access import Access, get_event_path, select_accessible_photos
 from shutterbeam.guests.schemas import GuestPhoto, GuestPhotoPage, MyPhotos
+from shutterbeam.line.links import describe_link
 from shutterbeam.photos.models import Photo
 
 
@@ -74,4 +75,5 @@ def list_my_photos(database: Session, access: Access, guest_face: GuestFace) -> 
         matches=describe_photos(access, database.scalars(matches)),
         candidates=describe_photos(access, list_candidate_photos(database, event, guest_face)),
         share_url=create_my_photos_url(event, guest_face),
+        line=describe_link(database, event, guest_face),
     )

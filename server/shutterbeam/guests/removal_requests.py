@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager
 
+from shutterbeam.core.ownership import get_owned_record
 from shutterbeam.core.pagination import PageRequest, RecordPage, fetch_page
 from shutterbeam.credits.service import lock_user
 from shutterbeam.events.models import Event
@@ -49,11 +50,10 @@ def list_open_requests(
 
 
 def dismiss_request(database: Session, event: Event, request_id: UUID) -> None:
-    deleted_id = database.scalar(
-        delete(RemovalRequest)
-        .where(RemovalRequest.id == request_id, RemovalRequest.event_id == event.id)
-        .returning(RemovalRequest.id)
+    request = get_owned_record(
+        database, RemovalRequest, request_id, event.owner_id, RemovalRequestNotFoundError
     )
-    if deleted_id is None:
+    if request.event_id != event.id:
         raise RemovalRequestNotFoundError(f"Removal request {request_id} is not in this event")
+    database.delete(request)
     database.commit()

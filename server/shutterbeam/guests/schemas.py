@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from shutterbeam.core.schemas import MultiLine, Page, Schema
+from shutterbeam.line.schemas import GuestLink
 
 MAX_REASON_LENGTH = 500
 
@@ -38,6 +39,7 @@ class MyPhotos(Schema):
     matches: list[GuestPhoto]
     candidates: list[GuestPhoto]
     share_url: str
+    line: GuestLink
 
 
 class FaceSearchFields(Schema):

@@ -160,7 +160,9 @@ def test_a_change_during_a_redis_restart_arrives_afterwards(account, photo, conn
     assert receive_next(socket, "photos")["removedIds"] == [photo["id"]]
 
 
-def test_polling_delivers_a_change_whose_notification_was_lost(account, photo, connect, monkeypatch):
+def test_polling_delivers_a_change_whose_notification_was_lost(
+    account, photo, connect, monkeypatch
+):
     monkeypatch.setattr(channel, "POLL_SECONDS", 0.05)
     monkeypatch.setattr(photo_service, "publish_event_change", lambda *_arguments: None)
     socket = connect()

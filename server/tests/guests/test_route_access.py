@@ -65,6 +65,8 @@ ROUTES = [
     Route("GET", "/my-photos/download", Audience.MATCHED),
     Route("POST", "", Audience.NOBODY, {"data": {"pin": "0000"}}),
     Route("GET", "/me/{guest_token}", Audience.NOBODY),
+    Route("GET", "/line", Audience.NOBODY),
+    Route("DELETE", "/line", Audience.NOBODY),
     Route("POST", "/face-search", Audience.MATCHED, {"data": {"consent": "true"}}),
     Route("PUT", "/my-photos/{photo_id}", Audience.MATCHED),
     Route("DELETE", "/my-photos/{photo_id}", Audience.MATCHED),

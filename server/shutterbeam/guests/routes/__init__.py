@@ -10,6 +10,7 @@ from shutterbeam.guests.photo_lookup import PhotoLookup
 from shutterbeam.guests.routes import (
     archives,
     face_search,
+    line,
     live,
     pages,
     photos,
@@ -34,6 +35,9 @@ router = APIRouter(lifespan=provide_process_state)
 router.include_router(photos.router)
 router.include_router(archives.router)
 router.include_router(face_search.router)
+router.include_router(line.router)
+router.include_router(line.page_router)
+router.include_router(line.callback_router)
 router.include_router(removal_requests.guest_router)
 router.include_router(removal_requests.owner_router)
 router.include_router(live.router)

@@ -7,7 +7,7 @@
   <meta name="theme-color" content="#010914">
   <meta name="robots" content="noindex, nofollow">
   <title>{% block title %}{% endblock %}</title>
-  <link rel="icon" href="{{ get_asset_url('favicon.svg') }}" type="image/svg+xml">
+  <link rel="icon" href="{{ get_asset_url('icon.png') }}">
   {% block styles %}
   <link rel="stylesheet" href="{{ get_asset_url('page.css') }}">
   {% endblock %}
@@ -34,7 +34,7 @@
   <footer class="page-footer" data-landmark>
     {% block credit %}{% endblock %}
     <div class="footer-row">
-      <span class="wordmark">{{ icon('aperture') }}Shutterbeam</span>
+      <span class="wordmark"><img src="{{ get_asset_url('icon.png') }}" alt="" width="24" height="24">Shutterbeam</span>
       <a href="{{ event_path|default('') }}/privacy">{{ t('privacy.title') }}</a>
     </div>
   </footer>

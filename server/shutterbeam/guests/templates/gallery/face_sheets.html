@@ -10,7 +10,7 @@
       <p class="error-text" role="alert"></p>
       <button class="button primary" type="button" data-action="use-camera">{{ icon('camera') }}<span id="camera-label">{{ t('search.take_selfie') }}</span></button>
       <button class="button" type="button" data-action="use-library">{{ icon('images') }}{{ t('search.choose_photo') }}</button>
-      <p class="note centered">{{ t('search.privacy', date=format_date(deletion_date)) }} <a href="{{ event_path }}/privacy">{{ t('search.privacy_link') }}</a></p>
+      <p class="note centered privacy-note">{{ t('search.privacy', date=format_date(deletion_date)) }} <a href="{{ event_path }}/privacy">{{ t('search.privacy_link') }}</a></p>
       <input type="file" id="camera-input" accept="image/*" capture="user" hidden>
       <input type="file" id="library-input" accept="image/*,.heic,.heif" hidden>
     </div>

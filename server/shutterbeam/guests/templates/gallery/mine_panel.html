@@ -8,6 +8,7 @@
     </div>
     <button class="icon-button" type="button" data-action="open-options" aria-label="{{ t('mine.options') }}" title="{{ t('mine.options') }}">{{ icon('more') }}</button>
   </div>
+  {% include 'gallery/line_card.html' %}
   <div class="my-photos-actions">
     {% if can_download %}
     <a class="button" id="download-mine" href="{{ event_path }}/my-photos/download">{{ icon('download') }}{{ t('mine.download') }}</a>

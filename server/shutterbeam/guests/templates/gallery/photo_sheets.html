@@ -17,7 +17,7 @@
     </div>
     <div class="stack" data-state="press">
       <p class="sheet-text centered">{{ t('save.press') }}</p>
-      <a class="button" href="{{ event_path }}" data-action="open-browser">{{ icon('open') }}{{ t('save.open_browser') }}</a>
+      <a class="button" id="browser-link" href="{{ event_path }}">{{ icon('open') }}{{ t('save.open_browser') }}</a>
     </div>
   </div>
 {% endcall %}

@@ -51,7 +51,7 @@ export const openLiveSocket = ({
   });
 
   // A socket can die without a close event when the network changes or the phone sleeps.
-  window.addEventListener('offline', () => onConnectionChange(false));
+  window.addEventListener('offline', () => socket.reconnect());
   window.addEventListener('online', () => socket.reconnect());
   document.addEventListener('visibilitychange', () => {
     if (!document.hidden) {

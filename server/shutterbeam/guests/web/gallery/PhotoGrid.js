@@ -1,8 +1,7 @@
 import computeLayout from 'justified-layout';
 
 import {cloneTemplate} from '../common/dom';
-import {t} from '../common/page';
-import {formatDay, formatTime} from './format';
+import {describePhoto} from './format';
 
 const NARROW_WIDTH = 700;
 // The largest row height at which a 512 px thumbnail still looks sharp.
@@ -24,10 +23,7 @@ const createTile = photo => {
   const tile = cloneTemplate('tile-template');
   const image = tile.firstElementChild;
   tile.dataset.photoId = photo.id;
-  image.alt = t('gallery.photo_label', {
-    day: formatDay(photo.takenAt),
-    time: formatTime(photo.takenAt),
-  });
+  image.alt = describePhoto(photo);
   image.addEventListener('load', () => image.classList.add('loaded'));
   return tile;
 };
@@ -93,6 +89,15 @@ export default class PhotoGrid {
   /** Whether the guest has scrolled past the first row's top. */
   get isScrolledInto() {
     return this.#getViewportTop() > 0;
+  }
+
+  /** Calls `change`, which resizes content above the grid, without moving visible photos. */
+  keepPosition(change) {
+    const top = this.#getViewportTop();
+    change();
+    if (top > 0) {
+      window.scrollBy(0, top - this.#getViewportTop());
+    }
   }
 
   /** Scrolls to the photo, unless it is on the screen. */

@@ -5,7 +5,7 @@ import {formatCount} from '../common/page';
 export const renderSummary = ({photoCount, isLive, cover}) => {
   getElement('photo-count').textContent = formatCount(
     'gallery.photo_count',
-    photoCount,
+    photoCount ?? 0,
   );
   getElement('photo-count').hidden = !photoCount;
   getElement('live-badge').hidden = !isLive;

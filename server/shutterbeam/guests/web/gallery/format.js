@@ -1,4 +1,4 @@
-import {language} from '../common/page';
+import {language, t} from '../common/page';
 
 // A regional variant such as en-GB decides the order of dates and the clock.
 const locale =
@@ -24,3 +24,10 @@ export const formatTime = createFormatter({timeStyle: 'short'});
 
 /** Returns the YYYY-MM-DD of `isoTime` in the event's time zone. */
 export const getDay = isoTime => isoTime.slice(0, 10);
+
+/** Returns the text alternative of a photo. */
+export const describePhoto = ({takenAt}) =>
+  t('gallery.photo_label', {
+    day: formatDay(takenAt),
+    time: formatTime(takenAt),
+  });

@@ -3,6 +3,7 @@ import {describeError, requestEvent} from '../common/http';
 import {formatCount, pageData, t} from '../common/page';
 import {renderCandidates} from './candidates';
 import {initializeFaceSearch, openFaceSearch} from './faceSearch';
+import {initializeLineCard, renderLineCard} from './lineCard';
 import PhotoPanel from './PhotoPanel';
 import {shareLink} from './shareLink';
 import {openSheet, submitSheet} from './sheets';
@@ -22,21 +23,27 @@ export const startMyPhotos = onGuestChange => {
   let results = null;
   let latestRequestNumber = 0;
 
-  const render = () => {
-    const matches = results?.matches ?? [];
-    panel.list.replaceAll(matches);
-    if (!panel.grid.isScrolledInto) {
-      panel.list.mergeNewPhotos();
-    }
+  const renderHeader = matchCount => {
     getElement('results').hidden = !results;
-    getElement('match-count').textContent = matches.length
-      ? formatCount('mine.count', matches.length)
+    getElement('match-count').textContent = matchCount
+      ? formatCount('mine.count', matchCount)
       : t('mine.none_title');
-    getElement('download-mine')?.toggleAttribute('hidden', !matches.length);
+    getElement('download-mine')?.toggleAttribute('hidden', !matchCount);
     getElement('find-label')?.replaceChildren(
       t(results ? 'mine.show' : 'search.title'),
     );
+    renderLineCard(results?.line);
     renderCandidates(results?.candidates ?? [], answerMatch);
+  };
+
+  const render = () => {
+    const matches = results?.matches ?? [];
+    panel.list.replaceAll(matches);
+    // A guest who is further down gets the "new photos" button instead.
+    if (!panel.grid.isScrolledInto) {
+      panel.list.mergeNewPhotos();
+    }
+    panel.grid.keepPosition(() => renderHeader(matches.length));
     showState(element, getState());
     panel.render();
   };
@@ -105,6 +112,7 @@ export const startMyPhotos = onGuestChange => {
     'delete-face-data': button => submitSheet(button, deleteFaceData),
   });
   setResults(pageData.myPhotos);
+  initializeLineCard(refresh);
 
   /** Drops removed photos before the refresh that follows has answered. */
   const removePhotos = removedIds => {

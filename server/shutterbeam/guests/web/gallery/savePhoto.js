@@ -46,6 +46,9 @@ export const savePhoto = async photo => {
   const request = {photo};
   download = request;
   preview.src = photo.gradedUrl;
+  // LINE hands a URL with this parameter to the system browser.
+  getElement('browser-link').search =
+    `?photo=${photo.id}&openExternalBrowser=1`;
   showState(states, 'loading');
 
   try {
@@ -76,8 +79,4 @@ export const initializeSaving = () =>
     download: button => submitSheet(button, downloadFile),
     share: button =>
       submitSheet(button, () => openShareSheet({files: [download.file]})),
-    'open-browser': link => {
-      // LINE hands a URL with this parameter to the system browser.
-      link.search = `?photo=${download.photo.id}&openExternalBrowser=1`;
-    },
   });

@@ -8,7 +8,7 @@ const HOUR_MS = 60 * 60 * 1000;
 
 // The hours that have photos, newest first.
 let hours = pageData.hours;
-// `day` is a YYYY-MM-DD to show alone, and `hour` the start of the newest hour to show.
+// Either `day`, a YYYY-MM-DD to show alone, or `hour`, the start of the newest hour to show.
 let filter = {};
 
 const getEndTime = hour => new Date(Date.parse(hour) + HOUR_MS);
@@ -46,7 +46,7 @@ const renderChips = () => {
   const chips = days.map(([day, [{start}]]) =>
     createDayChip(formatDay(start), day),
   );
-  const hasDayTabs = days.length > 1 || Boolean(filter.day);
+  const hasDayTabs = filter.day || (days.length > 1 && !filter.hour);
   getElement('day-chips').hidden = !hasDayTabs;
   getElement('day-chips').replaceChildren(
     createDayChip(t('time.all_days'), ''),
@@ -55,6 +55,7 @@ const renderChips = () => {
   getElement('hour-notice').hidden = !filter.hour;
   if (filter.hour) {
     getElement('hour-label').textContent = t('time.from_hour', {
+      day: formatDay(filter.hour),
       time: formatTime(filter.hour),
     });
   }
@@ -117,13 +118,12 @@ export const initializeTimeFilter = onChange => {
   bindActions(document.body, {
     'open-hours': openHourList,
     'show-new': renderChips,
-    'clear-hour': () => setFilter({day: filter.day}),
+    'clear-hour': () => setFilter({}),
     'select-day': ({dataset: {day}}) => {
       setFilter({day});
-      document.querySelector(`[data-day="${day}"]`).focus();
+      document.querySelector(`[data-day="${day}"]`)?.focus();
     },
-    'select-hour': ({dataset: {hour}}) =>
-      setFilter({hour, day: filter.day && getDay(hour)}),
+    'select-hour': ({dataset: {hour}}) => setFilter({hour}),
   });
   renderChips();
 };

@@ -2,7 +2,7 @@ import PhotoSwipe from 'photoswipe';
 
 import {bindActions, cloneTemplate} from '../common/dom';
 import {pageData, t} from '../common/page';
-import {formatDay, formatTime} from './format';
+import {describePhoto, formatDay, formatTime} from './format';
 import {openRemovalRequest} from './removalRequest';
 import {savePhoto} from './savePhoto';
 import {shareLink} from './shareLink';
@@ -25,7 +25,8 @@ const REMAINING_SLIDES_BEFORE_LOAD = 10;
 /** @type {{source: PhotoSource, photoSwipe: PhotoSwipe} | null} */
 let current = null;
 
-const getCurrentPhoto = () => current.photoSwipe.currSlide.data.photo;
+const getCurrentPhoto = () =>
+  current.photoSwipe.getItemData(current.photoSwipe.currIndex).photo;
 
 const createSlide = photo => {
   const longEdge = Math.max(photo.width, photo.height);
@@ -36,12 +37,11 @@ const createSlide = photo => {
     msrc: photo.thumbnailUrl,
     width: Math.round(photo.width * scale),
     height: Math.round(photo.height * scale),
-    alt: t('gallery.photo_label', {
-      day: formatDay(photo.takenAt),
-      time: formatTime(photo.takenAt),
-    }),
+    alt: describePhoto(photo),
   };
 };
+
+const createIconHtml = name => `<span class="icon icon-${name}"></span>`;
 
 const createPhotoUrl = photo =>
   `${location.origin}${pageData.eventPath}?photo=${photo.id}`;
@@ -68,17 +68,19 @@ const setViewing = isViewing => {
 const handleSlideChange = () => {
   const {source, photoSwipe} = current;
   const photo = getCurrentPhoto();
-  history.replaceState(history.state, '', createPhotoUrl(photo));
+  photoSwipe.element.querySelector('.pswp__caption').textContent =
+    `${formatDay(photo.takenAt)} · ${formatTime(photo.takenAt)}`;
   source.grid?.revealPhoto(photo.id);
   const remainingCount = photoSwipe.getNumItems() - photoSwipe.currIndex;
   if (remainingCount < REMAINING_SLIDES_BEFORE_LOAD) {
     source.onNearEnd?.();
   }
+  history.replaceState(history.state, '', createPhotoUrl(photo));
 };
 
 const handleClosed = () => {
-  const {source, photoSwipe} = current;
-  const {photo} = photoSwipe.getItemData(photoSwipe.currIndex);
+  const {source} = current;
+  const photo = getCurrentPhoto();
   current = null;
   closeSheets();
   setViewing(false);
@@ -93,6 +95,8 @@ const startPhotoSwipe = (source, index, options) => {
     dataSource: source.list.photos.map(createSlide),
     index,
     loop: false,
+    // A count of the loaded pages would be misleading, so a caption takes its place.
+    counter: false,
     bgOpacity: 1,
     returnFocus: false,
     showAnimationDuration: 250,
@@ -103,6 +107,10 @@ const startPhotoSwipe = (source, index, options) => {
     arrowPrevTitle: t('viewer.previous'),
     arrowNextTitle: t('viewer.next'),
     errorMsg: t('viewer.load_failed'),
+    closeSVG: createIconHtml('close'),
+    zoomSVG: createIconHtml('zoom'),
+    arrowPrevSVG: createIconHtml('previous'),
+    arrowNextSVG: createIconHtml('next'),
     ...options,
   });
   current = {source, photoSwipe};
@@ -110,6 +118,9 @@ const startPhotoSwipe = (source, index, options) => {
     source.grid?.findTile(photo.id),
   );
   photoSwipe.addFilter('placeholderSrc', (_src, {data}) => data.msrc);
+  photoSwipe.on('uiRegister', () =>
+    photoSwipe.ui.registerElement({name: 'caption', order: 5}),
+  );
   photoSwipe.on('change', handleSlideChange);
   photoSwipe.on('keydown', event => {
     if (document.querySelector('dialog[open]')) {
@@ -168,7 +179,7 @@ const synchronizeSlides = () => {
     if (wasAtEnd && index < slides.length - 1) {
       photoSwipe.refreshSlideContent(index + 1);
     }
-    // This updates the counter and the arrows.
+    // This updates the arrows.
     photoSwipe.dispatch('change');
   } else {
     // PhotoSwipe caches slides by index, so it restarts when indexes shift.

@@ -48,7 +48,6 @@ html {
   color: var(--text-primary);
   font-family: Inter, system-ui, sans-serif;
   line-height: 1.5;
-  scrollbar-gutter: stable;
   text-size-adjust: 100%;
   -webkit-font-smoothing: antialiased;
   -webkit-tap-highlight-color: transparent;
@@ -87,6 +86,7 @@ ul {
 h1,
 h2,
 h3 {
+  line-height: 1.4;
   text-wrap: balance;
 }
 

@@ -118,17 +118,20 @@ button:disabled {
   /* iOS zooms the page when a focused field's text is below 16 px. */
   font-size: 1rem;
   font-weight: 400;
+  outline-offset: -1px;
   resize: none;
 }
 
 .field [aria-invalid='true'] {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
 
 .error-text {
   color: var(--danger);
   font-size: 0.875rem;
   text-align: start;
+  text-wrap: pretty;
 }
 
 .error-text:empty {

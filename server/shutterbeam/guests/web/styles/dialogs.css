@@ -24,6 +24,8 @@
 html:has(.sheet[open]),
 html.is-viewing {
   overflow: hidden;
+  /* Without this, hiding the scrollbar would lay the grid out again. */
+  scrollbar-gutter: stable;
 }
 
 .sheet-header {
@@ -60,6 +62,10 @@ html.is-viewing {
   gap: 8px;
 }
 
+.hour-list h3:not(:lang(en)) {
+  letter-spacing: 0;
+}
+
 .hour-list h3:not(:first-child) {
   margin-top: 12px;
 }
@@ -85,7 +91,7 @@ html.is-viewing {
 .save-preview {
   justify-self: center;
   max-width: 100%;
-  height: min(40dvh, 20rem);
+  max-height: min(40dvh, 20rem);
   border-radius: 8px;
   object-fit: contain;
 }

@@ -13,14 +13,14 @@
 .icon-alert {
   mask-image: url('icons/alert-circle-outline.svg');
 }
-.icon-aperture {
-  mask-image: url('icons/aperture.svg');
-}
 .icon-arrow-up {
   mask-image: url('icons/arrow-up-outline.svg');
 }
 .icon-camera {
   mask-image: url('icons/camera-outline.svg');
+}
+.icon-chat {
+  mask-image: url('icons/chatbubble-ellipses.svg');
 }
 .icon-checkmark {
   mask-image: url('icons/checkmark-outline.svg');
@@ -78,4 +78,13 @@
 }
 .icon-unlink {
   mask-image: url('icons/unlink-outline.svg');
+}
+.icon-zoom {
+  mask-image: url('icons/search-outline.svg');
+}
+.icon-previous {
+  mask-image: url('icons/chevron-back-outline.svg');
+}
+.icon-next {
+  mask-image: url('icons/chevron-forward-outline.svg');
 }

@@ -97,6 +97,14 @@
   display: none;
 }
 
+/* A tap anywhere else lands on the summary, and so closes the menu. */
+.language-switch[open] summary::before {
+  position: fixed;
+  inset: 0;
+  content: '';
+  cursor: default;
+}
+
 .language-name {
   display: flex;
   gap: 6px;
@@ -165,8 +173,8 @@
   font-weight: 600;
 }
 
-.wordmark .icon {
-  color: var(--accent);
+.wordmark img {
+  border-radius: 6px;
 }
 
 .article {

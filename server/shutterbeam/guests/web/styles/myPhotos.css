@@ -1,3 +1,8 @@
+/* PhotoGrid.js compensates for this section's growth, so the browser must not. */
+#mine-panel {
+  overflow-anchor: none;
+}
+
 .my-photos-header {
   display: flex;
   gap: 4px;
@@ -128,11 +133,40 @@
 }
 
 .consent input {
+  display: grid;
   flex: none;
   width: 24px;
   height: 24px;
   margin: 0;
-  accent-color: var(--accent);
+  border: 2px solid var(--text-muted);
+  border-radius: 6px;
+  appearance: none;
+  cursor: pointer;
+}
+
+.consent input:checked {
+  border-color: var(--accent);
+  background: var(--accent);
+}
+
+.consent input:checked::before {
+  background: var(--background);
+  content: '';
+  mask-image: url('icons/checkmark-outline.svg');
+  mask-size: contain;
+}
+
+.privacy-note a {
+  display: block;
+  width: fit-content;
+  margin: 0 auto -12px;
+  padding: 8px 12px 12px;
+}
+
+@media (max-height: 700px) {
+  [data-state='form'] .selfie-frame {
+    display: none;
+  }
 }
 
 @media (min-width: 768px) {

@@ -3,7 +3,6 @@
 .pswp {
   --pswp-bg: var(--background);
   --pswp-placeholder-bg: var(--surface-raised);
-  --pswp-icon-color-secondary: var(--background);
   --pswp-error-text-color: var(--text-secondary);
 }
 
@@ -11,10 +10,42 @@
   top: env(safe-area-inset-top);
 }
 
-.pswp__counter {
-  margin-top: 16px;
+.pswp__top-bar::before {
+  position: absolute;
+  z-index: -1;
+  inset: 0;
+  background: linear-gradient(var(--scrim), transparent);
+  content: '';
+}
+
+.pswp__caption {
+  align-self: center;
+  margin-left: 20px;
+  font-size: 0.875rem;
   font-variant-numeric: tabular-nums;
-  opacity: 1;
+  font-weight: 500;
+}
+
+.pswp__button {
+  color: var(--text-primary);
+}
+
+.pswp__button .icon {
+  display: block;
+  width: 24px;
+  height: 24px;
+  margin: auto;
+  pointer-events: none;
+}
+
+.pswp__button--close .icon {
+  width: 30px;
+  height: 30px;
+}
+
+.pswp__button--arrow .icon {
+  width: 36px;
+  height: 36px;
 }
 
 .viewer-actions {
