@@ -91,6 +91,6 @@ module.exports = async ({openApp, navigate, capture, t}) => {
   await captureLoaded('branding-event');
 
   await navigate(page, 'EventDetail', {eventId: event.id});
-  await page.getByText(t('presets:reapply.title')).click();
+  await page.getByText(t('presets:reapply.title'), {exact: true}).click();
   await capture(page, 'reapply');
 };
