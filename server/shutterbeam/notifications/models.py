@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shutterbeam.core.database import Record
@@ -30,8 +30,11 @@ class Notification(Record):
             unique=True,
             postgresql_nulls_not_distinct=True,
         ),
+        Index(None, "owner_id", "sequence_number"),
     )
 
+    # The feed's cursor. One user's notifications commit in this order.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     kind: Mapped[NotificationKind]
     event_id: Mapped[UUID | None] = mapped_column(

@@ -6,8 +6,9 @@ from uuid import uuid4
 
 import pytest
 
-from shutterbeam.core.database import create_session
+from shutterbeam.core.database import create_session, get_current_time
 from shutterbeam.guests.models import RemovalRequest
+from shutterbeam.line.models import LineSend, SendStatus
 from shutterbeam.main import create_app
 from tests.support.images import create_jpeg
 from tests.support.openapi import list_operations
@@ -32,6 +33,10 @@ PUBLIC_PATHS = {
     "/exports/{token}",
     "/health/live",
     "/health/ready",
+    "/line/callback",
+    "/line/confirmations/{token}",
+    "/line/images/{token}/{image_name}.jpg",
+    "/line/webhook",
     "/openapi.json",
     "/privacy",
     "/static/{file_name}",
@@ -49,6 +54,7 @@ RECORD_NAMES = {
     "photoIds": "photo",
     "presetId": "preset",
     "requestId": "removal_request",
+    "sendId": "line_send",
     "sessionId": "session",
 }
 # A logo is a file under its owner's storage prefix and has no row, so another user's is unknown.
@@ -99,6 +105,24 @@ class Records:
             database.add(request)
             database.commit()
         return str(request.id)
+
+    @cached_property
+    def line_send(self):
+        send = LineSend(
+            event_id=self.event,
+            line_user_id="",
+            recipient_label="",
+            photo_ids=[],
+            has_text=False,
+            batch_index=0,
+            status=SendStatus.FAILED,
+            sent_at=get_current_time(),
+            next_attempt_at=get_current_time(),
+        )
+        with create_session() as database:
+            database.add(send)
+            database.commit()
+        return str(send.id)
 
 
 def is_public(path):

@@ -1,0 +1,44 @@
+"""Which photos may go to which LINE account."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, false, select, true
+from sqlalchemy.orm import Session
+
+from shutterbeam.events.models import Event
+from shutterbeam.faces.models import FaceMatch, GuestFace
+from shutterbeam.faces.service import select_deliverable_matches
+from shutterbeam.line.availability import is_delivery_on
+from shutterbeam.line.models import LineAccount, LineSend
+from shutterbeam.photos.models import Photo
+
+
+def select_sendable_photos(event: Event) -> Select[Photo]:
+    """Select the deliverable matches of reachable guests, joined with their LineAccount."""
+    return (
+        select_deliverable_matches(event)
+        .join(GuestFace, GuestFace.id == FaceMatch.guest_face_id)
+        .join(LineAccount, LineAccount.line_user_id == GuestFace.line_user_id)
+        # LINE answers 200 for a push to someone who is not a friend, and drops it.
+        .where(LineAccount.is_friend, true() if is_delivery_on(event) else false())
+    )
+
+
+def list_sendable_photo_ids(database: Session, event: Event, send: LineSend) -> list[UUID]:
+    """Return those of the send's photos that may still go to its recipient, in order."""
+    sendable_ids = set(
+        database.scalars(
+            select_sendable_photos(event)
+            .where(LineAccount.line_user_id == send.line_user_id, Photo.id.in_(send.photo_ids))
+            .with_only_columns(Photo.id)
+        )
+    )
+    return [photo_id for photo_id in send.photo_ids if photo_id in sendable_ids]
+
+
+def select_linked_guests(event_id: UUID) -> Select[GuestFace, LineAccount]:
+    return (
+        select(GuestFace, LineAccount)
+        .join(LineAccount, LineAccount.line_user_id == GuestFace.line_user_id)
+        .where(GuestFace.event_id == event_id)
+    )
