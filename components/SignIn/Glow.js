@@ -2,7 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
 
-import {colors} from '../../constants/theme';
+import {gradients} from '../../constants/theme';
+
+const [GLOW_COLOR] = gradients.placeholder;
 
 /** A beam of light from the top edge, which also fills the safe area insets. */
 const Glow = () => {
@@ -14,9 +16,9 @@ const Glow = () => {
       <Svg width="100%" height="100%">
         <Defs>
           <RadialGradient id="glow" cx="50%" cy="0%" fx="50%" fy="0%" r="100%">
-            <Stop offset={0} stopColor={colors.accent} stopOpacity={0.38} />
-            <Stop offset={0.5} stopColor={colors.accent} stopOpacity={0.1} />
-            <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
+            <Stop offset={0} stopColor={GLOW_COLOR} stopOpacity={0.85} />
+            <Stop offset={0.5} stopColor={GLOW_COLOR} stopOpacity={0.28} />
+            <Stop offset={1} stopColor={GLOW_COLOR} stopOpacity={0} />
           </RadialGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#glow)" />

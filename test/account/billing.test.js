@@ -49,6 +49,12 @@ describe('purchase', () => {
     expect(Iap.finishTransaction).not.toHaveBeenCalled();
   });
 
+  it('resolves to a transaction that iOS returns without an event', async () => {
+    const {status} = await buyPack(() => transaction);
+
+    expect(status).toBe('purchased');
+  });
+
   it('binds the transaction to the user in both stores', async () => {
     await buyPack(emitTransaction);
 

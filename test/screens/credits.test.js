@@ -85,6 +85,22 @@ it('lists the photos of one event and day as one row', async () => {
   expect(await screen.findByText('−2')).toBeVisible();
 });
 
+it('shows earlier history on request', async () => {
+  const account = await createAccount({credits: 10});
+  const services = await createTestServices({account});
+  for (let index = 0; index < 20; index += 1) {
+    const order = {productId: 'credits_100', accountId: account.user.id};
+    const purchase = await services.billing.payOrder(order);
+    await account.api.post('/credits/purchases', purchase);
+    await services.billing.finish(purchase);
+  }
+  await renderApp({services, route: 'Credits'});
+
+  await press('Show earlier');
+
+  expect(await screen.findByText('Free credits')).toBeVisible();
+});
+
 describe('a purchase', () => {
   it.each(['apple', 'google'])('adds its credits through %s', async store => {
     await openCredits({store});

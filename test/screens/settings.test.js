@@ -4,7 +4,7 @@ import {createAccount, createClient} from '../support/api';
 import {fillIn, press} from '../support/interactions';
 import {listMail} from '../support/mail';
 import {navigate, renderApp} from '../support/renderApp';
-import {startShooting} from '../support/shooting';
+import {expectThumbnails, startShooting} from '../support/shooting';
 import {waitUntil} from '../support/waitUntil';
 
 const openSettings = async () => {
@@ -134,6 +134,7 @@ describe('signing out', () => {
   it('warns about photos that are not uploaded yet', async () => {
     const {takePhotos} = await startShooting({credits: 0});
     await takePhotos(2);
+    await expectThumbnails(2, 'Captured');
     await navigate('Settings');
 
     await press('Sign out');

@@ -95,6 +95,20 @@ const captureCredits = async ({openApp, navigate, capture, t}) => {
   await capture(page, 'credits-offline-undelivered');
 };
 
+const captureCreditsLoading = async ({openApp, navigate, capture, t}) => {
+  const page = await openApp({account: await createAccount()});
+  const heldRoutes = [];
+  await page.route(/\/credits\/(packs|ledger)/, route =>
+    heldRoutes.push(route),
+  );
+  await navigate(page, 'Credits');
+  await capture(page, 'credits-loading');
+
+  await Promise.all(heldRoutes.map(route => route.abort()));
+  await page.getByText(t('errors.network_error')).first().waitFor();
+  await capture(page, 'credits-failed');
+};
+
 const captureRefund = async ({openApp, navigate, capture, t}) => {
   const account = await createAccount();
   const storeUrl = `${getStack().standInsUrl}/app_store`;
@@ -178,6 +192,7 @@ const captureWebPages = async ({createContext, capture, language}) => {
 module.exports = async helpers => {
   await captureSignIn(helpers);
   await captureCredits(helpers);
+  await captureCreditsLoading(helpers);
   await captureRefund(helpers);
   await captureSettings(helpers);
   await captureWebPages(helpers);

@@ -10,7 +10,7 @@ from shutterbeam.accounts.models import User
 from shutterbeam.accounts.notices import enqueue_notice
 from shutterbeam.core.deletions import schedule_deletion
 from shutterbeam.core.live import publish_event_change
-from shutterbeam.core.tasks import BULK_QUEUE, enqueue_task
+from shutterbeam.core.tasks import DELIVERY_QUEUE, enqueue_task
 from shutterbeam.events.models import Event
 
 
@@ -30,5 +30,5 @@ def delete_account(database: Session, user_id: UUID) -> None:
     for event_id in event_ids:
         publish_event_change(event_id, "event")
     if user.apple_refresh_token:
-        enqueue_task("accounts.revoke_apple_token", user.apple_refresh_token, queue=BULK_QUEUE)
+        enqueue_task("accounts.revoke_apple_token", user.apple_refresh_token, queue=DELIVERY_QUEUE)
     enqueue_notice("account-deleted", user.email, user.language)

@@ -6,11 +6,11 @@ No mail holds the display name, since anyone can register with another person's 
 from collections.abc import Mapping
 
 from shutterbeam.accounts.templating import catalog, render_template
-from shutterbeam.core.mail import TEMPORARY_MAIL_ERRORS, send_mail
+from shutterbeam.core.mail import MAIL_ERRORS, send_mail
 from shutterbeam.core.outages import OUTAGE_ERRORS
 from shutterbeam.core.translations import Language
 
-MAIL_TASK_ERRORS = TEMPORARY_MAIL_ERRORS + OUTAGE_ERRORS
+MAIL_TASK_ERRORS = MAIL_ERRORS + OUTAGE_ERRORS
 
 
 def send_account_mail(

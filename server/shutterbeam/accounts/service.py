@@ -34,7 +34,7 @@ from shutterbeam.accounts.schemas import (
 from shutterbeam.accounts.sessions import start_session
 from shutterbeam.accounts.settings import get_account_settings
 from shutterbeam.core.rate_limits import enforce_rate_limit
-from shutterbeam.core.tasks import BULK_QUEUE, enqueue_task
+from shutterbeam.core.tasks import DELIVERY_QUEUE, enqueue_task
 
 
 def sign_in_user(database: Session, user: User) -> SignInResult:
@@ -58,11 +58,11 @@ def request_link_mail(purpose: LinkPurpose, email: str, client_address: str) -> 
     settings = get_account_settings()
     enforce_rate_limit(settings.account_mail_address_limit, "link-mail-address", client_address)
     enforce_rate_limit(settings.account_mail_limit, "link-mail", purpose, email)
-    enqueue_task("accounts.send_link_mails", purpose, email, queue=BULK_QUEUE)
+    enqueue_task("accounts.send_link_mails", purpose, email, queue=DELIVERY_QUEUE)
 
 
 def enqueue_verification_mail(user: User) -> None:
-    enqueue_task("accounts.send_link_mail", LinkPurpose.VERIFY_EMAIL, user.id, queue=BULK_QUEUE)
+    enqueue_task("accounts.send_link_mail", LinkPurpose.VERIFY_EMAIL, user.id, queue=DELIVERY_QUEUE)
 
 
 def resend_verification_mail(user: User) -> None:

@@ -9,7 +9,7 @@ from shutterbeam.accounts.models import AccountLink, AuthSession, LinkPurpose, U
 from shutterbeam.accounts.social.providers import revoke_apple_grant
 from shutterbeam.core.database import create_session, get_current_time
 from shutterbeam.core.outages import OUTAGE_ERRORS
-from shutterbeam.core.tasks import BULK_QUEUE, define_task, enqueue_task
+from shutterbeam.core.tasks import BULK_QUEUE, DELIVERY_QUEUE, define_task, enqueue_task
 from shutterbeam.core.translations import Language
 
 
@@ -19,7 +19,7 @@ def send_link_mails(purpose: str, email: str) -> None:
     with create_session() as database:
         user_ids = database.scalars(select(User.id).where(User.email == email)).all()
     for user_id in user_ids:
-        enqueue_task("accounts.send_link_mail", purpose, user_id, queue=BULK_QUEUE)
+        enqueue_task("accounts.send_link_mail", purpose, user_id, queue=DELIVERY_QUEUE)
 
 
 @define_task("accounts.send_link_mail", retry_on=MAIL_TASK_ERRORS)

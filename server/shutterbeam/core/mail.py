@@ -12,8 +12,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SMTP_TIMEOUT_SECONDS = 20
 
-# Failures after which the same message can succeed later.
-TEMPORARY_MAIL_ERRORS: tuple[type[Exception], ...] = (OSError, aiosmtplib.SMTPResponseException)
+MAIL_ERRORS: tuple[type[Exception], ...] = (OSError, aiosmtplib.SMTPException)
 
 
 class MailSettings(BaseSettings):

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from shutterbeam.accounts.errors import UnauthorizedError
 from shutterbeam.accounts.models import User
-from shutterbeam.core.tasks import BULK_QUEUE, enqueue_task
+from shutterbeam.core.tasks import DELIVERY_QUEUE, enqueue_task
 from shutterbeam.credits.errors import (
     InvalidReceiptError,
     PurchaseOfAnotherUserError,
@@ -89,7 +89,7 @@ def record_purchase(database: Session, user_id: UUID, verified: VerifiedPurchase
         apply_refund(database, user, purchase, verified.refunded_share, verified.reported_at)
     database.commit()
     if is_new and not purchase.refunded_credits:
-        enqueue_task("credits.send_receipt", purchase.id, queue=BULK_QUEUE)
+        enqueue_task("credits.send_receipt", purchase.id, queue=DELIVERY_QUEUE)
     granted_credits = purchase.credits - purchase.refunded_credits if is_new else 0
     return CreditGrant(credits=granted_credits, balance=user.credit_balance)
 

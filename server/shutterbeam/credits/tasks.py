@@ -11,7 +11,7 @@ from sqlalchemy import select, update
 from shutterbeam.accounts.mail import MAIL_TASK_ERRORS, send_account_mail
 from shutterbeam.accounts.models import User
 from shutterbeam.core.database import create_session, get_current_time
-from shutterbeam.core.tasks import BULK_QUEUE, define_task
+from shutterbeam.core.tasks import DELIVERY_QUEUE, define_task
 from shutterbeam.credits.errors import InvalidReceiptError
 from shutterbeam.credits.models import Purchase, Store
 from shutterbeam.credits.packs import CREDITS_BY_PRODUCT_ID
@@ -42,7 +42,7 @@ def send_receipt(purchase_id: str) -> None:
     send_account_mail(user.email, user.language, "receipt", details=details)
 
 
-@define_task("credits.consume_play_purchases", every_seconds=300, queue=BULK_QUEUE)
+@define_task("credits.consume_play_purchases", every_seconds=300, queue=DELIVERY_QUEUE)
 def consume_play_purchases() -> None:
     is_due = Purchase.created_at < get_current_time() - CONSUMPTION_DELAY
     with create_session() as database:
@@ -73,7 +73,7 @@ def calculate_refunded_share(purchase: Purchase, voided_quantities: list[int | N
     return min(Fraction(refunded_credits, purchase.credits), Fraction(1))
 
 
-@define_task("credits.synchronize_play_refunds", every_seconds=3600, queue=BULK_QUEUE)
+@define_task("credits.synchronize_play_refunds", every_seconds=3600, queue=DELIVERY_QUEUE)
 def synchronize_play_refunds() -> None:
     if not google_play.is_configured():
         return

@@ -19,19 +19,20 @@ const createPurchase = transaction => ({
   transaction,
 });
 
+const createResult = transaction =>
+  isPaid(transaction)
+    ? {status: 'purchased', purchase: createPurchase(transaction)}
+    : {status: 'pending'};
+
 /** @returns {import('./types').Billing} The App Store or Google Play. */
 export const createBilling = () => {
-  // The store reports a purchase through events, not through requestPurchase.
+  // The store reports the outcome of a request through events.
   let activeRequest = null;
   const listeners = new Set();
 
   const handleTransaction = transaction => {
     if (activeRequest?.productId === transaction.productId) {
-      activeRequest.resolve(
-        isPaid(transaction)
-          ? {status: 'purchased', purchase: createPurchase(transaction)}
-          : {status: 'pending'},
-      );
+      activeRequest.resolve(createResult(transaction));
     } else if (isPaid(transaction)) {
       listeners.forEach(listener => listener());
     }
@@ -68,7 +69,12 @@ export const createBilling = () => {
           apple: {sku: productId, appAccountToken: accountId},
           google: {skus: [productId], obfuscatedAccountId: accountId},
         },
-      }).catch(handleError);
+      }).then(result => {
+        // iOS returns an unfinished transaction again, without a second event.
+        if (result?.productId === productId) {
+          resolve(createResult(result));
+        }
+      }, handleError);
     });
 
   return {

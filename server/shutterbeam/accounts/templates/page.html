@@ -20,7 +20,7 @@
   </main>
   <footer class="page-footer">
     <div class="footer-row">
-      <span class="wordmark"><span class="icon icon-aperture"></span>Shutterbeam</span>
+      <span class="wordmark"><img src="/static/icon.png" alt="" width="24" height="24">Shutterbeam</span>
       <a href="/privacy">{{ t('page.privacy') }}</a>
     </div>
   </footer>
