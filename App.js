@@ -39,10 +39,17 @@ const SignedInApp = () => (
 // The key discards every cache and store when the user changes.
 const UserScope = () => {
   const userId = useAuth(state => state.user?.id);
+
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
   return (
-    <ApiProvider key={userId} userId={userId}>
-      {userId ? <SignedInApp /> : <Navigation isSignedIn={false} />}
-    </ApiProvider>
+    <ErrorBoundary>
+      <ApiProvider key={userId} userId={userId}>
+        {userId ? <SignedInApp /> : <Navigation isSignedIn={false} />}
+      </ApiProvider>
+    </ErrorBoundary>
   );
 };
 
@@ -66,9 +73,7 @@ const App = ({services}) => {
               <AuthProvider>
                 <FeedbackProvider>
                   <FeedbackHost>
-                    <ErrorBoundary>
-                      <UserScope />
-                    </ErrorBoundary>
+                    <UserScope />
                   </FeedbackHost>
                 </FeedbackProvider>
               </AuthProvider>

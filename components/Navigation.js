@@ -1,6 +1,5 @@
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import * as SplashScreen from 'expo-splash-screen';
 import {useMemo} from 'react';
 
 import {colors} from '../constants/theme';
@@ -35,8 +34,7 @@ const Navigation = ({isSignedIn}) => {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={linkingOptions}
-      onReady={SplashScreen.hide}>
+      linking={linkingOptions}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {routes.map(route => (
           <Stack.Screen key={route.name} {...route} />

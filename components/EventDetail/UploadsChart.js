@@ -19,7 +19,7 @@ const BASELINE_Y = 116;
 const MAX_BAR_HEIGHT = 96;
 const LABEL_HEIGHT = 17;
 const BAR_GAP = 8;
-const MAX_SLOT_WIDTH = 72;
+const MAX_SLOT_WIDTH = 104;
 const CHARACTER_WIDTH = 8.5;
 const CARD_INSET = spacing.md + 1;
 

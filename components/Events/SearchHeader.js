@@ -1,15 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {sizes, spacing} from '../../constants/theme';
 import {MAX_NAME_LENGTH} from '../../tools/events/eventForm';
-import {Button, Input, useGutter} from '../common';
+import {Button, Input, LargeHeader} from '../common';
 
 /** Replaces the title of Events while the user searches. */
 const SearchHeader = ({text, onChangeText, onCancel}) => {
   const {t} = useTranslation('events');
   return (
-    <View style={[styles.header, {paddingHorizontal: useGutter()}]}>
+    <LargeHeader>
       <Input
         autoFocus
         autoCorrect={false}
@@ -28,17 +27,11 @@ const SearchHeader = ({text, onChangeText, onCancel}) => {
         onPress={onCancel}
         style={styles.cancel}
       />
-    </View>
+    </LargeHeader>
   );
 };
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginVertical: spacing.xs,
-  },
   input: {flex: 1},
   cancel: {paddingRight: 0},
 });

@@ -16,7 +16,7 @@ const Action = ({icon, label, color = 'textPrimary', ...props}) => (
   </Touchable>
 );
 
-const PhotoActions = ({photo, isCover, onShowDetails}) => {
+const PhotoActions = ({photo, isCover, onShowDetails, style}) => {
   const {t} = useTranslation('events');
   const showError = useErrorToast();
   const photoUpdate = useUpdatePhoto(photo.eventId);
@@ -35,7 +35,7 @@ const PhotoActions = ({photo, isCover, onShowDetails}) => {
       .catch(showError);
 
   return (
-    <Row>
+    <Row style={style}>
       <Action
         icon={photo.isHidden ? 'eye-outline' : 'eye-off-outline'}
         label={t(photo.isHidden ? 'viewer.unhide' : 'viewer.hide')}

@@ -32,18 +32,17 @@ const PhotoCarousel = ({photos, initialPhotoId, onEndReached}) => {
   );
   const [rendition, setRendition] = useState('graded');
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
-  // A tap on the photo hides the controls until the next tap or swipe.
-  const [fullscreenPhotoId, setFullscreenPhotoId] = useState(null);
+  const [areControlsHidden, setAreControlsHidden] = useState(false);
   // Deleting the last photo leaves the index past the end.
   const index = Math.min(requestedIndex, photos.length - 1);
   const photo = photos[index];
   const event = useEvent(photo.eventId).data;
-  const isFullscreen = fullscreenPhotoId === photo.id;
+  const isFullscreen = areControlsHidden && photo.status === 'ready';
   const isCover = event?.coverPhotoId === photo.id;
 
   const footer = (
-    <>
-      <Row style={styles.controls}>
+    <Row style={styles.footer}>
+      <Row style={[styles.footerGroup, styles.controls]}>
         <IconButton
           icon="chevron-back"
           label={t('viewer.previous')}
@@ -70,9 +69,10 @@ const PhotoCarousel = ({photos, initialPhotoId, onEndReached}) => {
       <PhotoActions
         photo={photo}
         isCover={isCover}
+        style={styles.footerGroup}
         onShowDetails={() => setAreDetailsOpen(true)}
       />
-    </>
+    </Row>
   );
 
   return (
@@ -91,7 +91,8 @@ const PhotoCarousel = ({photos, initialPhotoId, onEndReached}) => {
         rendition={rendition}
         onIndexChange={setIndex}
         onEndReached={onEndReached}
-        onPress={() => setFullscreenPhotoId(isFullscreen ? null : photo.id)}
+        onPress={() => setAreControlsHidden(isHidden => !isHidden)}
+        onLoadError={() => setAreControlsHidden(false)}
       />
       <Row aria-live="polite" style={styles.badges}>
         {photo.isHidden && (
@@ -113,7 +114,10 @@ const PhotoCarousel = ({photos, initialPhotoId, onEndReached}) => {
 
 const styles = StyleSheet.create({
   screen: {backgroundColor: colors.black},
-  controls: {justifyContent: 'center', marginBottom: spacing.xs},
+  // The two groups share one line where the screen is wide enough.
+  footer: {flexWrap: 'wrap', gap: spacing.md},
+  footerGroup: {flexGrow: 1, flexShrink: 1, flexBasis: 320},
+  controls: {justifyContent: 'center'},
   toggle: {flex: 1, maxWidth: 280},
   badges: {
     position: 'absolute',

@@ -11,7 +11,14 @@ import {EmptyState, LoadingState, PhotoImage} from '../common';
 
 const MAX_ZOOM = 5;
 
-const ZoomablePhoto = ({photo, rendition, size, onPress, onZoomChange}) => {
+const ZoomablePhoto = ({
+  photo,
+  rendition,
+  size,
+  onPress,
+  onLoadError,
+  onZoomChange,
+}) => {
   const {t} = useTranslation('events');
   const api = useApi();
   // The last rendition that finished loading, and whether it failed.
@@ -62,7 +69,10 @@ const ZoomablePhoto = ({photo, rendition, size, onPress, onZoomChange}) => {
           placeholderContentFit="cover"
           allowDownscaling={false}
           onLoad={() => setResult({rendition, hasFailed: false})}
-          onError={() => setResult({rendition, hasFailed: true})}
+          onError={() => {
+            setResult({rendition, hasFailed: true});
+            onLoadError();
+          }}
           style={[imageSize, styles.image]}
         />
       </ReactNativeZoomableView>

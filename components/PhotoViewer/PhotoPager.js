@@ -3,15 +3,15 @@ import {FlatList, StyleSheet, View} from 'react-native';
 
 import PhotoPage from './PhotoPage';
 
-/** Swipes through `photos`. `ref` offers `scrollToIndex(index)`. */
+/** Swipes through `photos`. `ref` offers `scrollToIndex(index)`; other props go to each page. */
 const PhotoPager = ({
   photos,
   index,
   rendition,
   onIndexChange,
   onEndReached,
-  onPress,
   ref,
+  ...pageProps
 }) => {
   const listRef = useRef(null);
   const [size, setSize] = useState(null);
@@ -24,6 +24,13 @@ const PhotoPager = ({
     },
   }));
 
+  const handleLayout = ({nativeEvent: {layout}}) => {
+    if (layout.width !== size?.width) {
+      setZoomedId(null);
+    }
+    setSize({width: layout.width, height: layout.height});
+  };
+
   const handleZoomChange = (photoId, isZoomed) =>
     setZoomedId(id => {
       if (isZoomed) {
@@ -33,12 +40,7 @@ const PhotoPager = ({
     });
 
   return (
-    <View
-      testID="photo-pager"
-      style={styles.pager}
-      onLayout={({nativeEvent: {layout}}) =>
-        setSize({width: layout.width, height: layout.height})
-      }>
+    <View testID="photo-pager" style={styles.pager} onLayout={handleLayout}>
       {size?.width > 0 && (
         <FlatList
           // A rotation remounts the list, which opens at the current photo.
@@ -68,7 +70,7 @@ const PhotoPager = ({
               photo={item}
               size={size}
               rendition={itemIndex === index ? rendition : 'graded'}
-              onPress={onPress}
+              {...pageProps}
               onZoomChange={isZoomed => handleZoomChange(item.id, isZoomed)}
             />
           )}

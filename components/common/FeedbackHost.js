@@ -16,7 +16,11 @@ const FeedbackHost = ({children}) => {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isTopmost && Boolean(dialog)} style={styles.fill}>
+      {/* A flattened view would be re-created when aria-hidden changes. */}
+      <View
+        collapsable={false}
+        aria-hidden={isTopmost && Boolean(dialog)}
+        style={styles.fill}>
         {children}
       </View>
       {isTopmost && toast && <Toast toast={toast} onHide={hideToast} />}

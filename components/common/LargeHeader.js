@@ -4,12 +4,18 @@ import {sizes, spacing} from '../../constants/theme';
 import {useGutter} from './layout';
 import Text from './Text';
 
-/** The left-aligned title of a main tab. */
-const LargeHeader = ({title, right, maxWidth}) => (
+/** The left-aligned title of a main tab; `children` replace the title. */
+const LargeHeader = ({title, right, maxWidth, children}) => (
   <View style={[styles.header, {paddingHorizontal: useGutter(maxWidth)}]}>
-    <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
-      {title}
-    </Text>
+    {children ?? (
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        style={styles.title}>
+        {title}
+      </Text>
+    )}
     {right}
   </View>
 );

@@ -3,14 +3,19 @@ import {Text as NativeText} from 'react-native';
 
 import {colors, fontFamilies, typography} from '../../constants/theme';
 
-/** Returns the font style of a `typography` variant in the current language. */
-export const useTextStyle = variant => {
+const THAI_OR_JAPANESE = /[\u0E00-\u0E7F\u3040-\u9FFF]/;
+
+/** Returns the font style of a `typography` variant for the language and `text`. */
+export const useTextStyle = (variant, text) => {
   const {i18n} = useTranslation();
   const {fontSize, weight, isTabular} = typography[variant];
   const fontVariant = isTabular ? ['tabular-nums'] : undefined;
 
   // Inter has no Thai or Japanese glyphs, and Thai marks need taller lines.
-  if (i18n.language !== 'en' && !isTabular) {
+  const needsSystemFont =
+    (i18n.language !== 'en' && !isTabular) ||
+    (typeof text === 'string' && THAI_OR_JAPANESE.test(text));
+  if (needsSystemFont) {
     const lineHeight = Math.round(fontSize * 1.55);
     return {fontSize, lineHeight, fontWeight: `${weight}`};
   }
@@ -29,7 +34,7 @@ const Text = ({
   <NativeText
     maxFontSizeMultiplier={1.6}
     style={[
-      useTextStyle(variant),
+      useTextStyle(variant, props.children),
       {color: colors[color], textAlign: align},
       style,
     ]}

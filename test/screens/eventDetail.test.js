@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {createAccount} from '../support/api';
+import {createAccount, createJpeg} from '../support/api';
 import {renderEventDetail} from '../support/eventDetail';
 import {press} from '../support/interactions';
 
@@ -36,6 +36,35 @@ describe('Overview', () => {
 
     const name = new RegExp(`^0?${bangkokHour}:00: 1 photo$`);
     expect(await screen.findByRole('img', {name})).toBeOnTheScreen();
+  });
+
+  it('counts a photo that is still on the phone as pending, and lists it', async () => {
+    const {services, setOnline} = await renderTab('Gallery');
+    await screen.findByText('No photos yet');
+    await setOnline(false);
+    services.importPicker.selection = [
+      {fileName: 'CARD.JPG', data: await createJpeg()},
+    ];
+    await press('Import');
+    await press(/Files/);
+
+    await press('Overview');
+    await press('Pending: 1');
+
+    expect(await screen.findByText('CARD.JPG')).toBeOnTheScreen();
+  });
+
+  it('counts the originals that are still to send', async () => {
+    await account.uploadPhoto(event.id, {
+      variant: 'proxy',
+      originalSha256: 'a'.repeat(64),
+    });
+
+    await renderTab('Overview');
+
+    expect(
+      await screen.findByText('1 original still to send'),
+    ).toBeOnTheScreen();
   });
 
   it('says so when the event was deleted elsewhere', async () => {
@@ -140,6 +169,8 @@ describe('Share', () => {
     await screen.findByText('New link created');
     const {shareSlug} = await fetchEvent();
     expect(shareSlug).not.toBe(event.shareSlug);
-    await waitFor(() => screen.getByText(shareSlug, {exact: false}));
+    expect(
+      await screen.findByText(shareSlug, {exact: false}),
+    ).toBeOnTheScreen();
   });
 });

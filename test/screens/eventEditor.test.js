@@ -10,7 +10,9 @@ const listEvents = async () => (await account.api.get('/events')).items;
 
 const saveAndClose = async () => {
   await press('Save');
-  await waitFor(() => expect(screen.queryByText('Event name')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Event name')).not.toBeOnTheScreen(),
+  );
 };
 
 beforeEach(async () => {

@@ -96,7 +96,9 @@ it('loads the list when Retry is pressed after a failure', async () => {
   services.network.online = true;
   await press('Retry');
 
-  await waitFor(() => expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(OFFLINE_MESSAGE)).not.toBeOnTheScreen(),
+  );
   expect(await screen.findByText('Spring Gala')).toBeOnTheScreen();
 });
 

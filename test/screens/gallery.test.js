@@ -43,7 +43,7 @@ describe('the gallery', () => {
 
     await account.api.delete(`/photos/${photo.id}`);
 
-    await waitFor(() => expect(queryTile('A.JPG')).toBeNull());
+    await waitFor(() => expect(queryTile('A.JPG')).not.toBeOnTheScreen());
   });
 
   it('loads the next page at the end of the grid', async () => {

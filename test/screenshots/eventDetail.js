@@ -97,6 +97,9 @@ module.exports = async ({openApp, navigate, capture, t}) => {
   await openTab('Sessions');
   await page.getByText('Nikon Z 6II').waitFor();
   await capture(page, 'sessions');
+  await press('Nikon Z 6II');
+  await capture(page, 'session-photos');
+  await press(t('actions.back'));
 
   await openTab('Gallery');
   await capture(page, 'gallery');
@@ -133,4 +136,9 @@ module.exports = async ({openApp, navigate, capture, t}) => {
   await openTab('Gallery');
   await press(t('events:sources.ftp'), 'radio');
   await capture(page, 'gallery-error');
+
+  await account.api.delete(`/events/${event.id}`);
+  await page.context().setOffline(false);
+  await page.getByText(t('events:detail.backToEvents')).waitFor();
+  await capture(page, 'deleted');
 };

@@ -1,10 +1,15 @@
 const {randomUUID} = require('node:crypto');
+const http = require('node:http');
 const axios = require('axios');
 const sharp = require('sharp');
 
 const {encodeMultipartFrame} = require('./multipart');
 const {getStack} = require('./stack');
 const {waitUntil} = require('./waitUntil');
+
+// Node would reuse a socket that the server closed while Jest was compiling.
+// The app's own client inherits this default in screen tests.
+axios.defaults.httpAgent = new http.Agent({keepAlive: false});
 
 const PASSWORD = 'correct-horse-battery';
 
