@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import {useState, useSyncExternalStore} from 'react';
+import {useEffect, useState, useSyncExternalStore} from 'react';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 
 import {colors, opacities, radii, sizes, spacing} from '../constants/theme';
@@ -52,8 +52,16 @@ const CameraControl = ({cameraLink}) => {
     cameraLink.getState,
   );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isIdle = status === LinkStatus.IDLE;
 
-  if (status === LinkStatus.IDLE) {
+  // The control is hidden while idle, so a dropped link could not be restored from it.
+  useEffect(() => {
+    if (isIdle) {
+      cameraLink.restoreLink();
+    }
+  }, [cameraLink, isIdle]);
+
+  if (isIdle) {
     return null;
   }
   return (

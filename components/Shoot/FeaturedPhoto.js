@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, scaleSize, sizes, spacing} from '../../constants/theme';
+import {radii, scaleSize, sizes, spacing} from '../../constants/theme';
 import {useErrorMessage} from '../../tools/i18n/useErrorMessage';
 import {
   useUploadProgress,

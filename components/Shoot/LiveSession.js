@@ -16,6 +16,12 @@ import RecentPhotos from './RecentPhotos';
 import SessionControls from './SessionControls';
 import SessionCounts from './SessionCounts';
 
+/** Skips photos whose preview is still being made, so that a burst does not blank the frame. */
+const findLatestPhoto = photos =>
+  photos.find(
+    ({thumbnailUri, status}) => thumbnailUri || status === 'failed',
+  ) ?? photos[0];
+
 const LiveSession = ({session}) => {
   const {t} = useTranslation('camera');
   const navigation = useNavigation();
@@ -28,6 +34,7 @@ const LiveSession = ({session}) => {
 
   const selectedPhoto = photos.find(({id}) => id === selectedId);
   const isLandscape = width > height;
+  const isWideColumn = !isLandscape && width >= sizes.tabletWidth;
 
   return (
     <Screen>
@@ -56,7 +63,7 @@ const LiveSession = ({session}) => {
         <View style={[styles.stack, isLandscape && styles.columns]}>
           <View style={isLandscape && styles.photoColumn}>
             <FeaturedPhoto
-              photo={selectedPhoto ?? photos[0]}
+              photo={selectedPhoto ?? findLatestPhoto(photos)}
               onShowLatest={selectedPhoto && (() => setSelectedId(null))}
             />
           </View>
@@ -64,6 +71,7 @@ const LiveSession = ({session}) => {
             <SessionCounts session={session} />
             <RecentPhotos
               photos={photos}
+              aspectRatio={isWideColumn ? 3 / 2 : 1}
               selectedId={selectedId}
               onSelect={setSelectedId}
             />

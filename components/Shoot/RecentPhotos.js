@@ -13,9 +13,10 @@ const PHOTO_INDEXES_BY_ROW = [
 ];
 
 /** A tap selects or deselects a photo, and a long press hides it. */
-const RecentPhotos = ({photos, selectedId, onSelect}) => {
+const RecentPhotos = ({photos, aspectRatio, selectedId, onSelect}) => {
   const {t} = useTranslation('camera');
   const toggleHidden = useToggleHidden();
+  const tileStyle = [styles.tile, {aspectRatio}];
 
   const renderPhoto = photo => {
     const isSelected = photo.id === selectedId;
@@ -31,7 +32,7 @@ const RecentPhotos = ({photos, selectedId, onSelect}) => {
         aria-selected={isSelected}
         onPress={() => onSelect(isSelected ? null : photo.id)}
         onLongPress={() => toggleHidden(photo)}
-        style={styles.tile}>
+        style={tileStyle}>
         <LocalThumbnail photo={photo} />
         {photo.isHidden && (
           <Icon
@@ -54,7 +55,7 @@ const RecentPhotos = ({photos, selectedId, onSelect}) => {
             photos[index] ? (
               renderPhoto(photos[index])
             ) : (
-              <View key={index} style={styles.tile}>
+              <View key={index} style={tileStyle}>
                 <View style={styles.outline} />
               </View>
             ),
@@ -70,7 +71,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.xs},
   tile: {
     flex: 1,
-    aspectRatio: 1,
     backgroundColor: colors.surface,
     borderRadius: radii.thumbnail,
     overflow: 'hidden',

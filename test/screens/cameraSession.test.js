@@ -64,6 +64,22 @@ describe('a running session', () => {
   });
 });
 
+describe('signing out', () => {
+  it('ends the session, so that the next sign-in does not resume it', async () => {
+    const {account, services} = await startShooting();
+    const storageKey = `cameraSession.${account.user.id}`;
+    expect(await services.storage.getItem(storageKey)).not.toBeNull();
+    await selectTab('Settings');
+
+    await press('Sign out');
+    await press('Yes, sign out');
+
+    await waitFor(async () =>
+      expect(await services.storage.getItem(storageKey)).toBeNull(),
+    );
+  });
+});
+
 describe('End session', () => {
   it('closes the session on the server', async () => {
     const app = await startShooting();

@@ -3,10 +3,10 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import sharp from 'sharp';
 
 import {openTab} from '../../tools/navigation';
 import {createAccount} from '../support/api';
+import {createLargeJpeg} from '../support/createLargeJpeg';
 import {press} from '../support/interactions';
 import {renderApp} from '../support/renderApp';
 import {
@@ -28,13 +28,6 @@ const createStalledUpload =
       onProgress(fraction);
       signal.addEventListener('abort', () => reject(new Error('Aborted')));
     });
-
-/** Noise does not compress, so this is large enough to be sent as a proxy first. */
-const createLargeJpeg = async () => {
-  const noise = {type: 'gaussian', mean: 128, sigma: 40};
-  const create = {width: 2400, height: 1600, channels: 3, noise};
-  return new Uint8Array(await sharp({create}).jpeg({quality: 95}).toBuffer());
-};
 
 describe('without a session', () => {
   it('asks for an event and then for a camera', async () => {

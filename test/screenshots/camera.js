@@ -1,4 +1,5 @@
 const {createAccount} = require('../support/api');
+const {createLargeJpeg} = require('../support/createLargeJpeg');
 
 const UPLOAD_ROUTE = /\/events\/[^/]+\/photos$/;
 const SLOW_UPLOAD_BYTES_PER_SECOND = 15_000;
@@ -139,7 +140,11 @@ module.exports = async ({openApp, navigate, capture, t}) => {
     await press(t('camera:end.confirm'));
     await capture(page, 'shoot-end');
     await press(t('camera:end.cancel'));
+    await page.context().setOffline(true);
     await press(t('camera:mode.live'), 'radio');
+    await waitForText(t('uploads:banners.noConnection.title'));
+    await capture(page, 'shoot-no-internet');
+    await page.context().setOffline(false);
     await press(t('camera:shoot.changeCamera'));
     await capture(page, 'connect-known-camera');
     await press(t('actions.back'));
@@ -150,6 +155,28 @@ module.exports = async ({openApp, navigate, capture, t}) => {
     await callCamera('connect', 'nikon', 'wifi', {}).catch(() => {});
     await waitForText(t('camera:disconnected.title'));
     await capture(page, 'shoot-disconnected');
+  };
+
+  // Needs a phone that has not measured its upload rate yet.
+  const captureBacklog = async () => {
+    let uploadCount = 0;
+    await page.route(UPLOAD_ROUTE, async route => {
+      uploadCount += 1;
+      if (uploadCount === 1) {
+        await route.continue();
+      }
+    });
+    const base64 = Buffer.from(await createLargeJpeg()).toString('base64');
+    await callCamera('takePhotoFrom', `data:image/jpeg;base64,${base64}`);
+    await waitForText(t('camera:counts.unsentOriginals', {count: 1}));
+    await takePhotos(1);
+    await capture(page, 'shoot-unsent-originals');
+    await page.evaluate(() => {
+      globalThis.shutterbeam.services.files.getFreeBytes = async () => 0;
+    });
+    await takePhotos(1);
+    await waitForText(t('uploads:banners.storageFull.title'));
+    await capture(page, 'shoot-phone-full');
   };
 
   const account = await createAccount({credits: 1000});
@@ -181,4 +208,10 @@ module.exports = async ({openApp, navigate, capture, t}) => {
   await capture(page, 'shoot-no-credits');
   await press(t('camera:pocket.title'));
   await capture(page, 'pocket-mode');
+
+  await openPhone(account);
+  await press(/Riverside Wedding/);
+  await findCamera();
+  await waitForText(t('camera:shoot.emptyTitle'));
+  await captureBacklog();
 };

@@ -5,7 +5,7 @@ import {createNativeAdapter} from '../../../modules/camera-link';
 import {createCameraLink} from '../../../modules/camera-link/src';
 import {createBrightness} from './createBrightness';
 
-// Three long pulses: a haptic tap is too faint to notice in a pocket.
+// Long pulses, because a haptic tap is too faint to notice in a pocket.
 const ALERT_PATTERN_MS = [0, 500, 500, 500, 500, 500];
 
 export const createCameraServices = ({storage}) => {
