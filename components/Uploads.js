@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 
 import {spacing} from '../constants/theme';
 import {useEvent} from '../tools/api/events';
@@ -119,24 +118,25 @@ const Uploads = ({route}) => {
         }))}
         style={{marginHorizontal: gutter}}
       />
-      <FlashList
+      {/* Not FlashList: version 2.0.2 can throw when rows leave during a layout pass. */}
+      <FlatList
         key={filter}
         data={rows}
         renderItem={renderRow}
         keyExtractor={({photo}) => photo.id}
-        getItemType={({type}) => type}
         onEndReached={query.loadMore}
-        maintainVisibleContentPosition={{disabled: true}}
+        windowSize={5}
         indicatorStyle="white"
         ListHeaderComponent={notices}
         ListEmptyComponent={renderPlaceholder()}
-        contentContainerStyle={{paddingHorizontal: gutter}}
+        contentContainerStyle={[styles.list, {paddingHorizontal: gutter}]}
       />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
+  list: {flexGrow: 1},
   notices: {gap: spacing.sm, paddingVertical: spacing.sm},
 });
 

@@ -72,7 +72,6 @@ const StoredPhotoRow = ({photo}) => {
         thumbnailUri && (
           <Image
             source={{uri: thumbnailUri}}
-            recyclingKey={id}
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}
           />

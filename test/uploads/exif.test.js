@@ -4,7 +4,7 @@ import path from 'node:path';
 import {EXIF_HEAD_BYTES, readExif} from '../../tools/uploads/exif';
 import {createJpeg} from '../support/api';
 
-const {SAMPLE_DATA_DIRECTORY} = process.env;
+const SAMPLE_DATA_DIRECTORY = process.env.SAMPLE_DATA_DIRECTORY;
 
 const readTags = async tags => readExif(await createJpeg({exif: {IFD2: tags}}));
 

@@ -15,7 +15,7 @@ export const MAX_BACKLOG_MS = 3000;
 /** An original of at most this size is sent as it is, since a proxy would save little. */
 export const SMALL_FILE_BYTES = 1024 * 1024;
 export const PREVIEW_LONG_EDGE = 2048;
-export const PREVIEW_QUALITY = 0.8;
+export const PREVIEW_QUALITY = 0.7;
 
 export const MAX_FILE_BYTES = 100 * 1024 * 1024;
 /** Free space that new photos leave for previews, records and the operating system. */

@@ -60,7 +60,7 @@ const createImages = resolvePath => ({
     await image
       .autoOrient()
       .resize(longEdge, longEdge, {fit: 'inside', withoutEnlargement: true})
-      .jpeg({quality: quality * 100})
+      .jpeg({quality: Math.round(quality * 100)})
       .toFile(resolvePath(targetPath));
     return uprightSize;
   },
