@@ -97,15 +97,18 @@ const captureCredits = async ({openApp, navigate, capture, t}) => {
 
 const captureCreditsLoading = async ({openApp, navigate, capture, t}) => {
   const page = await openApp({account: await createAccount()});
-  const heldRoutes = [];
+  let failRequests;
+  const failure = new Promise(resolve => {
+    failRequests = resolve;
+  });
   await page.route(/\/credits\/(packs|ledger)/, route =>
-    heldRoutes.push(route),
+    failure.then(() => route.abort()),
   );
   await navigate(page, 'Credits');
   await capture(page, 'credits-loading');
 
-  await Promise.all(heldRoutes.map(route => route.abort()));
-  await page.getByText(t('errors.network_error')).first().waitFor();
+  failRequests();
+  await page.getByText(t('errors.network_error')).nth(1).waitFor();
   await capture(page, 'credits-failed');
 };
 

@@ -12,8 +12,9 @@ from tests.support.responses import create_headers, get_error
 from tests.support.sessions import save_session
 from tests.support.storage import list_event_keys
 
-# These tables hold nothing that belongs to a user.
-SHARED_TABLES = {"pending_deletions", "promo_codes"}
+# These tables hold nothing that belongs to one user. A guest's LINE account can be linked to
+# events of several, and a scheduled task deletes it after its last link.
+SHARED_TABLES = {"line_accounts", "pending_deletions", "promo_codes"}
 
 
 def delete_account(account, password=PASSWORD):
