@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, Text, Uuid, text
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shutterbeam.core.database import Base, Record
@@ -105,7 +105,8 @@ class LineSend(Record):
     # The request is stored before each attempt, and kept for as long as LINE may have accepted it
     # without saying so. Until then only this exact request may be sent.
     retry_key: Mapped[UUID | None]
-    request_body: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    # JSONB would reorder the keys.
+    request_body: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
     request_share_slug: Mapped[str | None]
     request_created_at: Mapped[datetime | None]
 
