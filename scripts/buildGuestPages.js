@@ -20,8 +20,8 @@ const buildGuestPages = outputDirectory =>
     bundle: true,
     minify: true,
     format: 'esm',
-    // Safari 15.4 and Firefox 98 are the first versions with <dialog>.
-    target: ['chrome102', 'firefox98', 'safari15.4'],
+    // The first versions that have <dialog>, inert, :has() and the svh unit.
+    target: ['chrome108', 'firefox121', 'safari15.5'],
     // The package's export map does not list its SVG files.
     alias: {icons: path.join(rootDirectory, 'node_modules/ionicons/dist/svg')},
     loader: {'.png': 'copy', '.svg': 'dataurl', '.woff2': 'file'},

@@ -5,6 +5,7 @@ const {
   getTile,
   listAccessibilityViolations,
   listTileIds,
+  openViewer,
   setUpGalleries,
   setUpGuestBrowser,
   waitForImage,
@@ -111,6 +112,23 @@ describe.each(DEVICES)('browsing on a %s', (_name, device) => {
     await scrollToPhoto(page, photos.at(-1));
 
     expect(await listTileIds(page)).not.toContain(photos[1].id);
+  });
+
+  it('returns from the viewer to the last photo viewed, across pages', async () => {
+    const page = await openGallery();
+    await openViewer(page, photos[0]);
+    for (const photo of photos.slice(1, 63)) {
+      await page.keyboard.press('ArrowRight');
+      await page.waitForURL(`**?photo=${photo.id}`);
+    }
+
+    await page.keyboard.press('Escape');
+    await page.waitForURL(gallery.url);
+
+    const {y} = await page
+      .locator(`:focus[data-photo-id="${photos[62].id}"]`)
+      .boundingBox();
+    expect(y).toBeLessThan(device.viewport.height);
   });
 
   it('offers Retry when a page fails to load', async () => {

@@ -1,12 +1,10 @@
-const fs = require('node:fs');
 const path = require('node:path');
 const sharp = require('sharp');
 
 const {createAccount, createJpeg} = require('../support/api');
-const {repositoryDirectory} = require('../support/stack');
+const {samplePhotos} = require('./support/samplePhotos');
 
-const PHOTO_DIRECTORY = path.join(repositoryDirectory, 'test/photos');
-const SELFIE_PATH = path.join(PHOTO_DIRECTORY, 'portrait_astronaut.jpg');
+const SELFIE_PATH = path.join(__dirname, '../photos/portrait_astronaut.jpg');
 const PHOTO_COUNT = 20;
 const PHOTO_INTERVAL_MS = 25 * 60 * 1000;
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -16,20 +14,13 @@ const EVENT_NAMES = {
   ja: '春のガラパーティー',
 };
 
-const listSamplePhotos = () =>
-  fs
-    .readdirSync(PHOTO_DIRECTORY)
-    .filter(fileName => fileName.endsWith('.jpg'))
-    .map(fileName => path.join(PHOTO_DIRECTORY, fileName));
-
-/** Uploads the sample photos over two days, every third one cropped upright. */
+/** Uploads the sample photos over two days, some cropped to portrait. */
 const uploadGallery = (account, event) => {
-  const samples = listSamplePhotos();
   const uploads = Array.from({length: PHOTO_COUNT}, async (_, index) => {
     const size = index % 5 === 2 ? [800, 1200] : [1200, 800];
     const age = index * PHOTO_INTERVAL_MS + (index > 11 ? DAY_MS : 0);
     return account.uploadPhoto(event.id, {
-      data: await sharp(samples[index % samples.length])
+      data: await sharp(samplePhotos[index % samplePhotos.length])
         .resize(...size, {position: 'top'})
         .toBuffer(),
       takenAt: new Date(Date.parse(`${event.date}T21:30Z`) - age).toISOString(),
@@ -73,12 +64,18 @@ module.exports = async ({capture, createContext, language}) => {
 
   await page.goto(event.shareUrl);
   await capture(page, 'empty');
+  await press('search.title');
+  await page.getByRole('checkbox').check();
+  await chooseSelfie(SELFIE_PATH);
+  await page.getByText(messages['mine.empty_title']).waitFor();
+  await capture(page, 'no-matches');
+  await context.clearCookies();
 
   await page.goto('about:blank');
   const photos = await uploadGallery(account, event);
   await reopenWith({coverPhotoId: photos[1].id, downloadAllEnabled: true});
   await account.uploadPhoto(event.id, {
-    data: fs.readFileSync(path.join(PHOTO_DIRECTORY, 'rocket.jpg')),
+    data: samplePhotos.at(-1),
     takenAt: `${event.date}T21:45:00Z`,
   });
   await page.locator('#all-panel [data-action=show-new]').waitFor();
@@ -89,6 +86,10 @@ module.exports = async ({capture, createContext, language}) => {
   await page.locator('.hour').nth(1).click();
   await page.locator('#photos').evaluate(element => element.scrollIntoView());
   await capture(page, 'jumped');
+  await page.route('**/photos?*', route => route.abort(), {times: 1});
+  await page.locator('[data-action=clear-hour]').click();
+  await capture(page, 'load-error');
+  await press('common.retry');
   await press('download.title');
   await capture(page, 'download-all');
   await closeSheet();

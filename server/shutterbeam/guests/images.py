@@ -1,11 +1,14 @@
 """The images that guest pages display, and the in-process cache of the small ones."""
 
 import asyncio
+import math
+from dataclasses import dataclass
 from enum import StrEnum
 from io import BytesIO
 
 from cachetools import TTLCache
 from fastapi.concurrency import run_in_threadpool
+from PIL import Image
 
 from shutterbeam.imaging import decode_image
 from shutterbeam.photos.models import Photo
@@ -14,6 +17,8 @@ from shutterbeam.photos.renditions import Rendition, read_rendition
 # This also bounds how long a deleted photo's thumbnail stays in memory.
 CACHE_SECONDS = 15 * 60
 COVER_QUALITY = 62
+# The first visitor waits for the encoder. Its default effort of 4 takes twice as long.
+COVER_ENCODER_EFFORT = 2
 
 
 class ImageName(StrEnum):
@@ -23,21 +28,43 @@ class ImageName(StrEnum):
     COVER_LARGE = "cover_large"
 
 
+@dataclass(frozen=True)
+class CoverSize:
+    long_edge: int
+    target_bytes: int
+
+
 # The cover decides how soon the page looks loaded, so it is a lighter copy of `graded`.
-COVER_LONG_EDGES = {ImageName.COVER_SMALL: 1100, ImageName.COVER_LARGE: 1700}
+COVER_SIZES = {
+    ImageName.COVER_SMALL: CoverSize(1200, 90_000),
+    ImageName.COVER_LARGE: CoverSize(1800, 160_000),
+}
 
 
 def get_media_type(image_name: ImageName) -> str:
-    return "image/webp" if image_name in COVER_LONG_EDGES else "image/jpeg"
+    return "image/webp" if image_name in COVER_SIZES else "image/jpeg"
+
+
+def encode_webp(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "WEBP", quality=COVER_QUALITY, method=COVER_ENCODER_EFFORT)
+    return output.getvalue()
+
+
+def render_cover(graded: bytes, size: CoverSize) -> bytes:
+    """Encode at `long_edge`, or smaller if a detailed photo would exceed `target_bytes`."""
+    cover = encode_webp(decode_image(graded, size.long_edge))
+    if len(cover) <= size.target_bytes:
+        return cover
+    # The byte count is roughly proportional to the pixel count.
+    long_edge = round(size.long_edge * math.sqrt(size.target_bytes / len(cover)))
+    return encode_webp(decode_image(graded, long_edge))
 
 
 def load_image(photo: Photo, image_name: ImageName) -> bytes:
-    if image_name not in COVER_LONG_EDGES:
-        return read_rendition(photo, image_name)
-    cover = decode_image(read_rendition(photo, Rendition.GRADED), COVER_LONG_EDGES[image_name])
-    output = BytesIO()
-    cover.save(output, "WEBP", quality=COVER_QUALITY)
-    return output.getvalue()
+    if image_name in COVER_SIZES:
+        return render_cover(read_rendition(photo, Rendition.GRADED), COVER_SIZES[image_name])
+    return read_rendition(photo, image_name)
 
 
 class ImageCache:

@@ -1,7 +1,9 @@
 import asyncio
+from io import BytesIO
 from uuid import UUID
 
 import pytest
+from PIL import Image
 
 from shutterbeam.guests import images
 from shutterbeam.guests.images import ImageCache, ImageName
@@ -100,6 +102,14 @@ def test_the_listed_urls_serve_both_sizes(account, event, guest, client):
     ]
 
     assert widths == [512, 2048]
+
+
+def test_a_detailed_cover_is_reduced_to_about_its_target_size():
+    noise = BytesIO()
+    Image.effect_noise((1200, 800), 40).save(noise, "JPEG")
+    size = images.COVER_SIZES[ImageName.COVER_SMALL]
+
+    assert len(images.render_cover(noise.getvalue(), size)) < 1.2 * size.target_bytes
 
 
 def test_urls_listed_with_the_slideshow_token_work_without_cookies(account, event, guest, photo):

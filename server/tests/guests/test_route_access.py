@@ -60,6 +60,8 @@ ROUTES = [
     Route("GET", "/photos/{photo_id}/download", Audience.BROWSING_OR_MATCHED),
     Route("POST", "/photos/{photo_id}/removal-request", Audience.BROWSING_OR_MATCHED, {"json": {}}),
     Route("GET", "/download", Audience.BROWSING),
+    Route("GET", "/slideshow", Audience.SLIDESHOW),
+    Route("GET", "/slideshow/settings", Audience.NOBODY),
     Route("WEBSOCKET", "/live", Audience.DISPLAY),
     Route("GET", "/my-photos", Audience.MATCHED),
     Route("GET", "/my-photos/download", Audience.MATCHED),

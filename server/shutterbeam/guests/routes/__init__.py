@@ -15,6 +15,7 @@ from shutterbeam.guests.routes import (
     pages,
     photos,
     removal_requests,
+    slideshow,
     static,
 )
 from shutterbeam.guests.settings import get_guest_settings
@@ -42,4 +43,5 @@ router.include_router(removal_requests.guest_router)
 router.include_router(removal_requests.owner_router)
 router.include_router(live.router)
 router.include_router(pages.router)
+router.include_router(slideshow.router)
 router.include_router(static.router)

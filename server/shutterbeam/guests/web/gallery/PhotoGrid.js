@@ -56,6 +56,7 @@ export default class PhotoGrid {
     });
     element.addEventListener('focusin', renderAhead);
     window.addEventListener('scroll', renderAhead, {passive: true});
+    window.addEventListener('load', () => this.#renderTiles());
     window.addEventListener('resize', () => this.#renderTiles());
     window.addEventListener('online', () => this.#reloadFailedImages());
     new ResizeObserver(() => {
@@ -166,7 +167,9 @@ export default class PhotoGrid {
   #positionTile(photo, box) {
     const tile = this.#tiles.get(photo.id) ?? createTile(photo);
     const image = tile.firstElementChild;
-    if (image.getAttribute('src') !== photo.thumbnailUrl) {
+    // The page's load event waits for the cover, which thumbnails would slow down.
+    const canLoad = this.#hasScrolled || document.readyState === 'complete';
+    if (canLoad && image.getAttribute('src') !== photo.thumbnailUrl) {
       image.src = photo.thumbnailUrl;
     }
     Object.assign(tile.style, {
@@ -196,7 +199,9 @@ export default class PhotoGrid {
   }
 
   #reloadFailedImages() {
-    for (const image of this.#element.querySelectorAll('img:not(.loaded)')) {
+    for (const image of this.#element.querySelectorAll(
+      'img[src]:not(.loaded)',
+    )) {
       image.src = image.getAttribute('src');
     }
   }

@@ -209,6 +209,8 @@ export const closeViewerIfRemoved = removedIds => {
   }
 };
 
+// Otherwise closing the viewer would scroll back to the photo that opened it.
+history.scrollRestoration = 'manual';
 window.addEventListener('popstate', () => {
   if (current) {
     closeViewer();

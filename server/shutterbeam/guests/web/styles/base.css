@@ -19,7 +19,7 @@
   --danger: #ff6b6b;
   --gutter: 16px;
   --radius: 12px;
-  --target: 48px;
+  --target: 3rem;
   --motion: 200ms;
   --shadow: 0 8px 28px rgb(0 0 0 / 45%);
   color-scheme: dark;
@@ -137,6 +137,12 @@ button {
 @media (min-width: 2200px) {
   html {
     font-size: 125%;
+  }
+}
+
+@media (min-width: 3200px) {
+  html {
+    font-size: 175%;
   }
 }
 

@@ -5,6 +5,7 @@
   align-items: end;
   min-height: clamp(15rem, 42svh, 26rem);
   padding: 72px var(--gutter) 12px;
+  overflow: hidden;
   background: var(--glow);
   isolation: isolate;
   text-align: center;
@@ -14,41 +15,38 @@
   min-height: 12rem;
 }
 
-.cover img,
-.cover::after {
+.cover img {
   position: absolute;
   z-index: -1;
   inset: 0;
   width: 100%;
   height: 100%;
-}
-
-.cover img {
   object-fit: cover;
   object-position: 50% 30%;
 }
 
-.cover::after {
+/* The scrim follows the text's height, so that a long name is legible on a white photo. */
+.has-photo .cover-text::before {
+  position: absolute;
+  z-index: -1;
+  inset: -7rem -50vw -21px;
+  background: linear-gradient(
+    rgb(1 9 20 / 0%),
+    rgb(1 9 20 / 8%) 1.75rem,
+    rgb(1 9 20 / 30%) 4.5rem,
+    rgb(1 9 20 / 58%) 7.5rem,
+    var(--background) calc(100% - 9px)
+  );
   content: '';
 }
 
-.cover.has-photo::after {
-  background: linear-gradient(
-    rgb(1 9 20 / 0%) 28%,
-    rgb(1 9 20 / 22%) 45%,
-    rgb(1 9 20 / 62%) 64%,
-    rgb(1 9 20 / 90%) 86%,
-    var(--background)
-  );
-}
-
 .cover-text {
+  position: relative;
   display: grid;
   gap: 4px;
   justify-items: center;
   max-width: 64rem;
   margin: 0 auto;
-  text-shadow: 0 1px 12px rgb(1 9 20 / 70%);
 }
 
 .cover .eyebrow {
