@@ -73,7 +73,7 @@ export const sizes = {
 
 export const durations = {short: 150, medium: 250};
 
-export const opacities = {pressed: 0.6, disabled: 0.45};
+export const opacities = {pressed: 0.6, disabled: 0.45, backdropImage: 0.3};
 
 export const shadows = {floating: '0 6px 20px rgba(0, 0, 0, 0.5)'};
 

@@ -15,6 +15,7 @@ import EventActions from './EventActions';
 import EventHeader from './EventHeader';
 import EventSettings from './EventSettings';
 import LatestPhotos from './LatestPhotos';
+import ReviewBanners from './ReviewBanners';
 import StatisticsTiles from './StatisticsTiles';
 import UploadsChart from './UploadsChart';
 
@@ -41,6 +42,10 @@ const Overview = ({event}) => {
       <Content onRefresh={query.refetch}>
         <ErrorBanner error={query.error} onRetry={query.refetch} />
         <UploadBanners />
+        <ReviewBanners
+          eventId={event.id}
+          awaitingReviewCount={statistics?.awaitingReviewCount}
+        />
         <EventActions eventId={event.id} />
         <StatisticsTiles eventId={event.id} statistics={statistics} />
         {statistics && (

@@ -20,6 +20,7 @@ import {
 } from '../common';
 import DateField from './DateField';
 import DeleteEventButton from './DeleteEventButton';
+import FaceSearchNotice from './FaceSearchNotice';
 import PresetField from './PresetField';
 
 /** Edits `event`, or creates one when it is undefined. */
@@ -96,6 +97,7 @@ const EventForm = ({event}) => {
             icon="scan-outline"
             title={t('editor.faceSearch')}
             subtitle={t('editor.faceSearchHint')}
+            disabled={event?.accessMode === 'own_photos'}
           />
           <SwitchField
             control={control}
@@ -107,6 +109,7 @@ const EventForm = ({event}) => {
         </ListGroup>
         {event && (
           <>
+            <FaceSearchNotice control={control} event={event} />
             <SectionLabel>{t('editor.afterEvent')}</SectionLabel>
             <ListGroup>
               <SwitchField

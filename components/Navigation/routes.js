@@ -40,7 +40,12 @@ export const signedInRoutes = [
   {name: 'PresetEditor', component: PresetEditor, options: editor},
   {name: 'Branding', component: Branding},
   {name: 'GuestAccess', component: GuestAccess},
-  {name: 'Review', component: Review},
+  // A swipe to the right approves a photo, so only the screen's edge goes back.
+  {
+    name: 'Review',
+    component: Review,
+    options: {fullScreenGestureEnabled: false},
+  },
   {name: 'SlideshowSetup', component: SlideshowSetup},
   {
     name: 'SlideshowPlayer',

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {sizes, spacing} from '../../constants/theme';
 import {useUpdateEvent} from '../../tools/api/events';
+import {isAwaitingReview} from '../../tools/api/photoList';
 import {useUpdatePhoto} from '../../tools/api/photos';
 import {Icon, Row, Text, Touchable, useErrorToast} from '../common';
 import {useConfirmedDeletion} from '../Photos/useConfirmedDeletion';
@@ -24,10 +25,8 @@ const PhotoActions = ({photo, isCover, onShowDetails, style}) => {
   const {deletePhotos, isDeleting} = useConfirmedDeletion(photo.eventId);
   const canBeCover = photo.status === 'ready' && !photo.isHidden;
 
-  const toggleHidden = () =>
-    photoUpdate
-      .mutateAsync({id: photo.id, isHidden: !photo.isHidden})
-      .catch(showError);
+  const updatePhoto = fields =>
+    photoUpdate.mutateAsync({id: photo.id, ...fields}).catch(showError);
 
   const toggleCover = () =>
     eventUpdate
@@ -40,14 +39,24 @@ const PhotoActions = ({photo, isCover, onShowDetails, style}) => {
         icon={photo.isHidden ? 'eye-outline' : 'eye-off-outline'}
         label={t(photo.isHidden ? 'viewer.unhide' : 'viewer.hide')}
         disabled={photoUpdate.isPending}
-        onPress={toggleHidden}
+        onPress={() => updatePhoto({isHidden: !photo.isHidden})}
       />
-      <Action
-        icon={isCover ? 'star' : 'star-outline'}
-        label={t(isCover ? 'viewer.removeCover' : 'viewer.setCover')}
-        disabled={eventUpdate.isPending || !(canBeCover || isCover)}
-        onPress={toggleCover}
-      />
+      {isAwaitingReview(photo) ? (
+        <Action
+          icon="checkmark-circle-outline"
+          label={t('control:review.approve')}
+          color="accent"
+          disabled={photoUpdate.isPending}
+          onPress={() => updatePhoto({isApproved: true})}
+        />
+      ) : (
+        <Action
+          icon={isCover ? 'star' : 'star-outline'}
+          label={t(isCover ? 'viewer.removeCover' : 'viewer.setCover')}
+          disabled={eventUpdate.isPending || !(canBeCover || isCover)}
+          onPress={toggleCover}
+        />
+      )}
       <Action
         icon="information-circle-outline"
         label={t('viewer.details')}

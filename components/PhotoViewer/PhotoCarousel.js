@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import {colors, spacing} from '../../constants/theme';
 import {useEvent} from '../../tools/api/events';
+import {isAwaitingReview} from '../../tools/api/photoList';
 import {useFormat} from '../../tools/i18n/useFormat';
 import {
   Header,
@@ -97,6 +98,13 @@ const PhotoCarousel = ({photos, initialPhotoId, onEndReached}) => {
       <Row aria-live="polite" style={styles.badges}>
         {photo.isHidden && (
           <Pill tone="warning" icon="eye-off" label={t('photo.hidden')} />
+        )}
+        {isAwaitingReview(photo) && (
+          <Pill
+            tone="warning"
+            icon="time-outline"
+            label={t('photo.awaitingReview')}
+          />
         )}
         {isCover && (
           <Pill tone="accent" icon="star" label={t('viewer.cover')} />

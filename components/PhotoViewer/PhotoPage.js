@@ -6,8 +6,9 @@ import {StyleSheet, View} from 'react-native';
 import {colors} from '../../constants/theme';
 import {useApi} from '../../tools/api/ApiProvider';
 import {getPhotoSource} from '../../tools/api/photoSource';
+import {useResolveFailedPhotos} from '../../tools/api/uploads';
 import {useErrorMessage} from '../../tools/i18n/useErrorMessage';
-import {EmptyState, LoadingState, PhotoImage} from '../common';
+import {EmptyState, LoadingState, PhotoImage, useErrorToast} from '../common';
 
 const MAX_ZOOM = 5;
 
@@ -85,10 +86,29 @@ const ZoomablePhoto = ({
   );
 };
 
+const FailedPhoto = ({photo}) => {
+  const {t} = useTranslation('events');
+  const getErrorMessage = useErrorMessage();
+  const onError = useErrorToast();
+  const {mutate} = useResolveFailedPhotos();
+
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('viewer.failed')}
+      message={getErrorMessage(photo.error)}
+      actionLabel={t('common:actions.retry')}
+      actionVariant="secondary"
+      onAction={() =>
+        mutate({photoIds: [photo.id], action: 'retry'}, {onError})
+      }
+    />
+  );
+};
+
 /** One page of the viewer: the photo, or the reason why it has no image. */
 const PhotoPage = ({photo, size, ...props}) => {
   const {t} = useTranslation('events');
-  const getErrorMessage = useErrorMessage();
 
   return (
     <View style={size}>
@@ -102,13 +122,7 @@ const PhotoPage = ({photo, size, ...props}) => {
           message={t('viewer.processingMessage')}
         />
       )}
-      {photo.status === 'failed' && (
-        <EmptyState
-          icon="alert-circle-outline"
-          title={t('viewer.failed')}
-          message={getErrorMessage(photo.error)}
-        />
-      )}
+      {photo.status === 'failed' && <FailedPhoto photo={photo} />}
     </View>
   );
 };

@@ -9,16 +9,9 @@ import {BackHandler} from 'react-native';
 
 import {usePhotos} from '../../tools/api/photos';
 import {useServices} from '../../tools/services/ServicesProvider';
-import {
-  Button,
-  Content,
-  Header,
-  IconButton,
-  QueryState,
-  Screen,
-} from '../common';
+import {Content, Header, IconButton, QueryState, Screen} from '../common';
 import PhotoGrid from './PhotoGrid';
-import {useConfirmedDeletion} from './useConfirmedDeletion';
+import SelectionActions from './SelectionActions';
 
 const toggleId = (ids, id) => {
   const nextIds = new Set(ids);
@@ -30,7 +23,7 @@ const toggleId = (ids, id) => {
 
 /**
  * A screen with a live grid of the photos that match `filter`, and multi-select
- * delete. `renderHeader` receives the Select button, or null without photos.
+ * actions. `renderHeader` receives the Select button, or null without photos.
  */
 const PhotoBrowser = ({
   eventId,
@@ -44,14 +37,11 @@ const PhotoBrowser = ({
   const navigation = useNavigation();
   const {haptics} = useServices();
   const query = usePhotos(eventId, filter, {isLive: useIsFocused()});
-  const {deletePhotos, isDeleting} = useConfirmedDeletion(eventId);
   const [selectedIds, setSelectedIds] = useState(null);
   const isSelecting = selectedIds !== null;
   const hasPhotos = query.items.length > 0;
-  // Only photos in the grid count, so a change of filter hides none to delete.
-  const idsToDelete = isSelecting
-    ? query.items.map(photo => photo.id).filter(id => selectedIds.has(id))
-    : [];
+  // Only photos in the grid count, so no action reaches one that a filter hides.
+  const selectedPhotos = query.items.filter(({id}) => selectedIds?.has(id));
 
   useFocusEffect(
     useCallback(() => {
@@ -74,12 +64,6 @@ const PhotoBrowser = ({
   const openPhoto = photo =>
     navigation.navigate('PhotoViewer', {eventId, filter, photoId: photo.id});
 
-  const deleteSelection = async () => {
-    if (await deletePhotos(idsToDelete)) {
-      setSelectedIds(null);
-    }
-  };
-
   const selectButton = hasPhotos ? (
     <IconButton
       icon="checkmark-circle-outline"
@@ -92,20 +76,17 @@ const PhotoBrowser = ({
     <Screen
       footer={
         isSelecting && (
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            title={t('gallery.deleteSelection')}
-            disabled={idsToDelete.length === 0}
-            isLoading={isDeleting}
-            onPress={deleteSelection}
+          <SelectionActions
+            eventId={eventId}
+            photos={selectedPhotos}
+            onDone={() => setSelectedIds(null)}
           />
         )
       }>
       {isSelecting ? (
         <Header
           leading="close"
-          title={t('gallery.selected', {count: idsToDelete.length})}
+          title={t('gallery.selected', {count: selectedPhotos.length})}
           onLeadingPress={() => setSelectedIds(null)}
         />
       ) : (

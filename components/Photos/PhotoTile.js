@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, opacities, radii, sizes, spacing} from '../../constants/theme';
+import {isAwaitingReview} from '../../tools/api/photoList';
 import {Icon, PhotoImage, Text, Touchable} from '../common';
 
 const STATUS_ICONS = {
@@ -18,6 +19,7 @@ const PhotoTile = ({photo, isSelected, onPress, onLongPress}) => {
     photo.fileName,
     !isReady && t(`photo.${photo.status}`),
     photo.isHidden && t('photo.hidden'),
+    isAwaitingReview(photo) && t('photo.awaitingReview'),
   ]
     .filter(Boolean)
     .join(', ');
@@ -44,8 +46,13 @@ const PhotoTile = ({photo, isSelected, onPress, onLongPress}) => {
         </>
       )}
       {photo.isHidden && (
-        <View style={[styles.badge, styles.hiddenBadge]}>
+        <View style={[styles.badge, styles.stateBadge]}>
           <Icon name="eye-off" size={14} />
+        </View>
+      )}
+      {isAwaitingReview(photo) && (
+        <View style={[styles.badge, styles.stateBadge, styles.awaiting]}>
+          <Icon name="time-outline" size={sizes.iconSmall} color="onAccent" />
         </View>
       )}
       {isSelected && <View style={styles.outline} />}
@@ -81,7 +88,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
     borderRadius: radii.pill,
   },
-  hiddenBadge: {left: 6, bottom: 6},
+  stateBadge: {left: 6, bottom: 6},
+  awaiting: {backgroundColor: colors.warning},
   checkbox: {
     top: 6,
     right: 6,

@@ -1,6 +1,7 @@
 import {setStringAsync} from 'expo-clipboard';
 import {captureRef} from 'react-native-view-shot';
 
+import {imageCache} from '../../tools/services/media/imageCache';
 import {pickImages} from '../../tools/services/media/pickImages';
 
 const downloadImage = async uri => {
@@ -13,6 +14,7 @@ const downloadImage = async uri => {
 
 export const createMediaServices = () => ({
   photoLibrary: {pick: pickImages, save: downloadImage},
+  imageCache,
   clipboard: {copy: text => setStringAsync(text)},
   sharing: {
     share: async ({message}) => window.alert(`A phone shares: ${message}`),

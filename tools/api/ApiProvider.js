@@ -24,7 +24,7 @@ const subscribeToFocus = setFocused => {
 
 /** Provides the API client and query cache of `userId`; key it by that id. */
 const ApiProvider = ({userId, children}) => {
-  const {apiBaseUrl, network, storage} = useServices();
+  const {apiBaseUrl, imageCache, network, storage} = useServices();
   const authStore = useAuthStore();
   const [api] = useState(() =>
     createApiClient({baseUrl: apiBaseUrl, authStore, userId}),
@@ -47,6 +47,7 @@ const ApiProvider = ({userId, children}) => {
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   useSignOutListener(() => storage.removeItem(getCacheKey(userId)));
+  useSignOutListener(() => imageCache.clear());
 
   return (
     <ApiContext value={api}>

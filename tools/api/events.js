@@ -1,4 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useId} from 'react';
 
 import {useApi} from './ApiProvider';
 import {memoryOnly} from './queryCache';
@@ -34,6 +35,8 @@ const useEventMutation = mutationFn => {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
+    // Quick successive calls must reach the server in order.
+    scope: {id: useId()},
     onSuccess: async event => {
       await queryClient.cancelQueries({queryKey: queryKeys.event(event.id)});
       queryClient.setQueryData(queryKeys.event(event.id), event);

@@ -16,12 +16,14 @@ export const comparePhotos = (first, second) =>
   Date.parse(second.takenAt) - Date.parse(first.takenAt) ||
   Number(second.id > first.id) - Number(second.id < first.id);
 
+export const isAwaitingReview = photo =>
+  photo.status === 'ready' && !photo.isApproved && !photo.isHidden;
+
 const matchesFilter = (photo, {awaitingReview, ...fields}) =>
   Object.entries(fields).every(
     ([name, value]) => value === undefined || photo[name] === value,
   ) &&
-  (!awaitingReview ||
-    (photo.status === 'ready' && !photo.isApproved && !photo.isHidden));
+  (!awaitingReview || isAwaitingReview(photo));
 
 const replacePhotos = (items, removedIds, addedPhotos) => {
   const removed = new Set(removedIds);

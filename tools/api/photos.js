@@ -1,4 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useId} from 'react';
 
 import {useApi} from './ApiProvider';
 import {appendPage, applyChanges} from './photoList';
@@ -10,6 +11,14 @@ const MAX_SELECTION_SIZE = 1000;
 const NO_PHOTOS = [];
 
 const getPhotosPath = eventId => `/events/${eventId}/photos`;
+
+const postSelection = async (api, path, photoIds) => {
+  for (let start = 0; start < photoIds.length; start += MAX_SELECTION_SIZE) {
+    await api.post(path, {
+      photoIds: photoIds.slice(start, start + MAX_SELECTION_SIZE),
+    });
+  }
+};
 
 const fetchChanges = async ({api, eventId, filter, list, signal}) => {
   let updatedList = list;
@@ -103,11 +112,12 @@ export const useApplyPhotoChanges = eventId => {
   };
 };
 
-/** The mutation takes `{id, isHidden?, isApproved?}`. */
+/** The mutation takes `{id, isHidden?, isApproved?}`. Calls are sent in order. */
 export const useUpdatePhoto = eventId => {
   const api = useApi();
   const applyPhotoChanges = useApplyPhotoChanges(eventId);
   return useMutation({
+    scope: {id: useId()},
     mutationFn: ({id, ...fields}) => api.put(`/photos/${id}`, fields),
     onSuccess: photo => applyPhotoChanges({items: [photo]}),
   });
@@ -118,18 +128,47 @@ export const useDeletePhotos = eventId => {
   const api = useApi();
   const applyPhotoChanges = useApplyPhotoChanges(eventId);
   return useMutation({
-    mutationFn: async photoIds => {
-      for (
-        let start = 0;
-        start < photoIds.length;
-        start += MAX_SELECTION_SIZE
-      ) {
-        await api.post(`${getPhotosPath(eventId)}/delete`, {
-          photoIds: photoIds.slice(start, start + MAX_SELECTION_SIZE),
-        });
-      }
-    },
+    mutationFn: photoIds =>
+      postSelection(api, `${getPhotosPath(eventId)}/delete`, photoIds),
     onSuccess: (_, deletedIds) => applyPhotoChanges({deletedIds}),
+  });
+};
+
+/**
+ * The mutation takes a list of photo ids.
+ *
+ * @param {'approve' | 'hide' | 'unhide'} action
+ */
+export const useChangeSelection = (eventId, action) => {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: photoIds =>
+      postSelection(api, `${getPhotosPath(eventId)}/${action}`, photoIds),
+    onSuccess: () => {
+      queryClient.invalidateQueries({queryKey: queryKeys.events});
+      return queryClient.invalidateQueries({
+        queryKey: queryKeys.photos(eventId),
+      });
+    },
+  });
+};
+
+/** The mutation takes a filter and resolves to the ids on all of its pages. */
+export const useListPhotoIds = eventId => {
+  const api = useApi();
+  return useMutation({
+    mutationFn: async filter => {
+      const photoIds = [];
+      let page;
+      do {
+        page = await api.get(getPhotosPath(eventId), {
+          params: {...filter, cursor: page?.cursor},
+        });
+        photoIds.push(...page.items.map(photo => photo.id));
+      } while (page.hasMore);
+      return photoIds;
+    },
   });
 };
 

@@ -7,6 +7,7 @@ export const queryKeys = {
   event: eventId => ['events', 'detail', eventId],
   statistics: eventId => ['events', 'statistics', eventId],
   sessions: eventId => ['events', 'sessions', eventId],
+  removalRequests: eventId => ['events', 'removalRequests', eventId],
   photos: eventId => ['photos', eventId],
   photoList: (eventId, filter) => ['photos', eventId, filter],
 };

@@ -16,6 +16,7 @@ class FakePhotoLibrary {
 
 export const createMediaServices = () => ({
   photoLibrary: new FakePhotoLibrary(),
+  imageCache: {clear: jest.fn(async () => {})},
   clipboard: {copy: jest.fn(async () => {})},
   sharing: {share: jest.fn(async () => {})},
   viewCapture: {capture: async () => 'file:///cache/capture.png'},

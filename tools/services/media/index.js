@@ -3,6 +3,7 @@ import {Asset, requestPermissionsAsync} from 'expo-media-library';
 import {Share} from 'react-native';
 import {captureRef} from 'react-native-view-shot';
 
+import {imageCache} from './imageCache';
 import {pickImages} from './pickImages';
 
 export const createMediaServices = () => ({
@@ -17,6 +18,7 @@ export const createMediaServices = () => ({
       return granted;
     },
   },
+  imageCache,
   clipboard: {copy: text => setStringAsync(text)},
   sharing: {share: ({title, message}) => Share.share({title, message})},
   viewCapture: {
