@@ -1,0 +1,3 @@
+@import './page.css';
+@import '../styles/slideshow.css';
+@import '../styles/slides.css';
