@@ -64,10 +64,11 @@ it(
 
     await shootFile(appPage, await loadRotatedJpeg());
 
-    const size = await guestPage.locator('.tile img').evaluate(async image => {
-      await image.decode();
-      return [image.naturalWidth, image.naturalHeight];
-    });
+    const size = await guestPage
+      .locator('.tile img')
+      .evaluate(image =>
+        image.decode().then(() => [image.naturalWidth, image.naturalHeight]),
+      );
     expect(size).toEqual([341, 512]);
     expect(await account.api.get('/credits')).toMatchObject({balance: 9});
   },
