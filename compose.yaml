@@ -45,11 +45,32 @@ services:
     volumes:
       - state:/var/lib/shutterbeam
 
+  ftp:
+    <<: *process
+    command: python -m shutterbeam.ftp
+    environment:
+      FTP_CERTIFICATE_FILE: /run/secrets/ftp-certificate
+      FTP_PRIVATE_KEY_FILE: /run/secrets/ftp-private-key
+      FTP_SPOOL_DIRECTORY: /var/lib/shutterbeam/ftp-spool
+    secrets: [ftp-certificate, ftp-private-key]
+    volumes:
+      - state:/var/lib/shutterbeam
+    # IPv4 only: Docker's IPv6 proxy would hide the cameras' addresses.
+    ports:
+      - 0.0.0.0:21:21
+      - 0.0.0.0:30000-30199:30000-30199
+
   metrics:
     <<: *process
     command: python -m shutterbeam.metrics --host 0.0.0.0
     ports:
       - 127.0.0.1:9100:9100
+
+secrets:
+  ftp-certificate:
+    file: ${FTP_CERTIFICATE_FILE:?the path of the FTPS certificate chain}
+  ftp-private-key:
+    file: ${FTP_PRIVATE_KEY_FILE:?the path of the FTPS private key}
 
 volumes:
   state:

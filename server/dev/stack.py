@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass, fields
 from pathlib import Path
+from secrets import token_hex
 from tempfile import TemporaryDirectory
 from typing import IO
 
@@ -12,6 +13,8 @@ import boto3
 import httpx
 
 from dev.database import prepare_database, use_temporary_database
+from dev.ftp_certificate import create_ftp_certificate
+from dev.keys import write_once
 from dev.processes import ProcessSet, find_free_ports, is_port_open
 from dev.stand_in_server import import_stand_ins
 
@@ -20,7 +23,6 @@ BIN_DIRECTORY = Path(sys.executable).parent
 BUCKET = "shutterbeam"
 STORAGE_USER = "development"
 STORAGE_PASSWORD = "development-only"
-SECRET_KEY = "development-only-secret-key-0123456789"
 SERVICE_NAMES = ["redis", "storage", "stand_ins"]
 
 
@@ -58,12 +60,10 @@ class Stack:
             "S3_BUCKET": BUCKET,
             "S3_ACCESS_KEY_ID": STORAGE_USER,
             "S3_SECRET_ACCESS_KEY": STORAGE_PASSWORD,
-            "SECRET_KEY": SECRET_KEY,
+            "SECRET_KEY": write_once(self.data_directory / "secret-key", token_hex(32)),
             "PUBLIC_BASE_URL": self.api_url,
             "LOG_LEVEL": "WARNING",
-            "FTP_LISTEN_HOST": self.host,
-            "FTP_PUBLIC_HOST": self.host,
-            "FTP_PORT": str(self.ports.ftp),
+            **self.create_ftp_environment(),
             "AWS_EC2_METADATA_DISABLED": "true",
             "PYTHONWARNINGS": "ignore:::celery.platforms",
             "MINIO_ROOT_USER": STORAGE_USER,
@@ -77,6 +77,22 @@ class Stack:
             base_url = f"{self.stand_ins_url}/{name}"
             environment |= stand_in.create_environment(base_url, self.data_directory)
         return environment
+
+    def create_ftp_environment(self) -> dict[str, str]:
+        certificate_path, key_path = create_ftp_certificate(
+            self.host, self.data_directory / "ftp-certificates"
+        )
+        return {
+            "FTP_LISTEN_HOST": self.host,
+            "FTP_PUBLIC_HOST": self.host,
+            "FTP_PORT": str(self.ports.ftp),
+            # The operating system chooses the ports, so that parallel stacks do not collide.
+            "FTP_PASSIVE_PORT_MIN": "0",
+            "FTP_PASSIVE_PORT_MAX": "0",
+            "FTP_CERTIFICATE_FILE": str(certificate_path),
+            "FTP_PRIVATE_KEY_FILE": str(key_path),
+            "FTP_SPOOL_DIRECTORY": str(self.data_directory / "ftp-spool"),
+        }
 
     def create_api_command(self, factory: str, port: int) -> list[str]:
         return [
@@ -110,6 +126,7 @@ class Stack:
                 *("--queues", "delivery", "--pool", "threads", "--concurrency", "8"),
             ],
             "beat": [*celery, "beat", "--schedule", str(self.data_directory / "beat-schedule")],
+            "ftp": [sys.executable, "-m", "shutterbeam.ftp"],
         }
 
     def start_process(self, name: str) -> None:
@@ -131,6 +148,7 @@ class Stack:
             self.start_process(name)
         self.processes.run([sys.executable, "-m", "dev.seed"], self.environment)
         self.wait_for_url(f"{self.api_url}/health/ready")
+        self.processes.wait_until(lambda: is_port_open(self.host, self.ports.ftp), "FTP")
 
     def stop(self) -> None:
         # Workers that lose Redis first would wait for it instead of exiting.

@@ -47,6 +47,7 @@ GUEST_PATH_PREFIX = "/e/{slug}"
 # The Records property that each id field refers to.
 RECORD_NAMES = {
     "coverPhotoId": "photo",
+    "credentialId": "ftp_credential",
     "defaultPresetId": "preset",
     "eventId": "event",
     "logoId": "logo",
@@ -57,8 +58,6 @@ RECORD_NAMES = {
     "sendId": "line_send",
     "sessionId": "session",
 }
-# A logo is a file under its owner's storage prefix and has no row, so another user's is unknown.
-STATUS_EXCEPTIONS = {"logoId": 422}
 
 
 class Records:
@@ -91,6 +90,10 @@ class Records:
     @cached_property
     def session(self):
         return save_session(self.account, {"id": self.event}).json()["id"]
+
+    @cached_property
+    def ftp_credential(self):
+        return self.create_record("/ftp", json={"eventId": self.event})
 
     @cached_property
     def logo(self):
@@ -174,4 +177,4 @@ def test_record_of_another_user_returns_403(create_account, operation, foreign_f
 
     response = own.account.request(operation.method, request.pop("url"), **request)
 
-    assert response.status_code == STATUS_EXCEPTIONS.get(foreign_field.name, 403), response.text
+    assert response.status_code == 403, response.text
