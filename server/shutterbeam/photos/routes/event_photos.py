@@ -119,6 +119,16 @@ def approve_photos(selection: PhotoSelection, event: OwnedEvent, database: Datab
     service.update_photos(database, event.id, selection.photo_ids, PhotoUpdate(is_approved=True))
 
 
+@router.post("/photos/hide", status_code=204)
+def hide_photos(selection: PhotoSelection, event: OwnedEvent, database: Database) -> None:
+    service.update_photos(database, event.id, selection.photo_ids, PhotoUpdate(is_hidden=True))
+
+
+@router.post("/photos/unhide", status_code=204)
+def unhide_photos(selection: PhotoSelection, event: OwnedEvent, database: Database) -> None:
+    service.update_photos(database, event.id, selection.photo_ids, PhotoUpdate(is_hidden=False))
+
+
 @router.post("/reapply", status_code=202)
 def start_reapply(event: OwnedEvent, database: Database) -> ReapplyProgress:
     return reapply.start_reapply(database, event.id)
