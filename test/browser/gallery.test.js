@@ -118,6 +118,11 @@ describe.each(DEVICES)('browsing on a %s', (_name, device) => {
     const page = await openGallery();
     await openViewer(page, photos[0]);
     for (const photo of photos.slice(1, 63)) {
+      // The viewer preloads the next photo as soon as its page has arrived.
+      await page
+        .locator(`.pswp__item img[src*="${photo.id}"]`)
+        .first()
+        .waitFor({state: 'attached'});
       await page.keyboard.press('ArrowRight');
       await page.waitForURL(`**?photo=${photo.id}`);
     }
