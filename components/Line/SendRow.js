@@ -6,6 +6,8 @@ import {useFormat} from '../../tools/i18n/useFormat';
 import {Button, Card, Icon, Pill, Text} from '../common';
 
 const AVATAR_SIZE = 40;
+// The first letter or digit, except the vowels that Thai writes before a consonant.
+const INITIAL_PATTERN = /(?![เ-ไ])[\p{L}\p{N}]/u;
 const STATUS_PILLS = {
   pending: {tone: 'accent', icon: 'time-outline'},
   sent: {tone: 'success', icon: 'checkmark'},
@@ -17,7 +19,7 @@ const SendRow = ({send, timeZone, isResending, onResend}) => {
   const {t} = useTranslation('line');
   const {formatDate, formatTime} = useFormat();
   const name = send.recipientLabel || t('history.unnamed');
-  const initial = name.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase();
+  const initial = name.match(INITIAL_PATTERN)?.[0].toUpperCase();
   const status = t(`status.${send.status}`);
   const photoCount = t('common:photoCount', {count: send.photoIds.length});
   const time = `${formatDate(send.sentAt, 'short', timeZone)} ${formatTime(send.sentAt, timeZone)}`;

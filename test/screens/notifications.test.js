@@ -49,7 +49,7 @@ describe('a message from the server', () => {
     ['line_send_failed', 'Line', {tab: 'history'}],
     ['line_quota_exhausted', 'Line', {tab: 'stats'}],
     ['ftp_photo_refused', 'Ftp', {}],
-    ['removal_requested', 'Review', {}],
+    ['removal_requested', 'Review', {tab: 'requests'}],
   ])('of kind %s opens %s of its event', async (kind, name, params) => {
     await emit(kind);
 

@@ -11,10 +11,10 @@ const {getStack} = require('../support/stack');
 
 const GUESTS = [
   {name: 'Table 12'},
-  {name: 'แขกโต๊ะ 4 🌸'},
+  {name: 'แขกโต๊ะ 4'},
   {name: 'Guest with a very long LINE display name', failure: 'monthly_limit'},
   {name: 'ゲスト 7'},
-  {name: '🎈'},
+  {name: '^_^'},
 ];
 
 const captureApp = async ({openApp, navigate, capture, t}, account, event) => {
@@ -26,13 +26,11 @@ const captureApp = async ({openApp, navigate, capture, t}, account, event) => {
   };
 
   await navigate(page, 'Line', {eventId: event.id});
+  // The preview's photo fades in.
+  await page.waitForTimeout(1500);
   await capture(page, 'settings');
   await captureTab('stats', 'stats');
   await captureTab('history', 'history');
-  await page.evaluate(() =>
-    globalThis.shutterbeam.services.pushService.emitNext(),
-  );
-  await capture(page, 'notification-toast');
 
   await navigate(page, 'Line', {eventId: emptyEvent.id});
   await captureTab('stats', 'stats-empty');
@@ -54,6 +52,10 @@ const captureApp = async ({openApp, navigate, capture, t}, account, event) => {
   });
   await navigate(page, 'Line', {eventId: event.id});
   await capture(page, 'no-channel');
+  await page.evaluate(() =>
+    globalThis.shutterbeam.services.pushService.emitNext(),
+  );
+  await capture(page, 'notification-toast');
 };
 
 const captureGuestPages = async ({capture, createContext}, event) => {

@@ -10,7 +10,8 @@ const DESTINATIONS = {
   ftp_photo_refused: eventId => openScreen('Ftp', {eventId}),
   line_quota_exhausted: eventId => openScreen('Line', {eventId, tab: 'stats'}),
   line_send_failed: eventId => openScreen('Line', {eventId, tab: 'history'}),
-  removal_requested: eventId => openScreen('Review', {eventId}),
+  removal_requested: eventId =>
+    openScreen('Review', {eventId, tab: 'requests'}),
 };
 
 /** False for a kind that a newer server added. */

@@ -9,11 +9,10 @@ from sqlalchemy.orm import Session
 
 from shutterbeam.core.database import get_current_time
 from shutterbeam.events.models import Event
-from shutterbeam.faces.retention import lock_open_event
 from shutterbeam.line.availability import get_options
 from shutterbeam.line.messages import MAX_MESSAGES_PER_PUSH, split_into_pushes
 from shutterbeam.line.models import LineAccount, LineSend
-from shutterbeam.line.recipients import select_sendable_photos
+from shutterbeam.line.recipients import lock_recipient, select_sendable_photos
 from shutterbeam.photos.models import Photo
 
 
@@ -66,12 +65,10 @@ def list_waiting_batches(database: Session, event: Event) -> list[WaitingBatch]:
 
 
 def plan_batch(database: Session, event_id: UUID, batch: WaitingBatch) -> None:
-    """Store the batch's sends. The event's lock keeps two tasks from planning one photo."""
-    if not lock_open_event(database, event_id):
-        database.commit()
-        return
+    """Store the batch's sends. The lock keeps two tasks from planning one photo."""
+    event = lock_recipient(database, event_id, batch.line_user_id)
     photo_ids = database.scalars(
-        select_unplanned_photos(database.get_one(Event, event_id))
+        select_unplanned_photos(event)
         .where(LineAccount.line_user_id == batch.line_user_id)
         .with_only_columns(Photo.id)
         .order_by(Photo.taken_at, Photo.id)

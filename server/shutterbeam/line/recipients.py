@@ -2,15 +2,32 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, false, select, true
+from sqlalchemy import Select, false, func, select, true
 from sqlalchemy.orm import Session
 
+from shutterbeam.events.errors import EventNotFoundError
 from shutterbeam.events.models import Event
 from shutterbeam.faces.models import FaceMatch, GuestFace
 from shutterbeam.faces.service import select_deliverable_matches
 from shutterbeam.line.availability import is_delivery_on
 from shutterbeam.line.models import LineAccount, LineSend
 from shutterbeam.photos.models import Photo
+
+
+def lock_recipient(database: Session, event_id: UUID, line_user_id: str) -> Event:
+    """Serialize the changes to one recipient's sends, and reload the event.
+
+    The event is locked only against deletion, so that deliveries never delay an upload.
+    """
+    database.execute(
+        select(func.pg_advisory_xact_lock(func.hashtext(f"{event_id}:{line_user_id}")))
+    )
+    event = database.get(
+        Event, event_id, with_for_update={"read": True, "key_share": True}, populate_existing=True
+    )
+    if event is None:
+        raise EventNotFoundError(f"Event {event_id} does not exist")
+    return event
 
 
 def select_sendable_photos(event: Event) -> Select[Photo]:

@@ -58,7 +58,7 @@ def list_line_sends(
     responses=EVENT_ERRORS | describe_errors(errors.LineUnavailableError),
 )
 def retry_failed_line_sends(event: OwnedEvent, database: Database) -> ResendResult:
-    return ResendResult(resent_count=service.retry_failed_sends(database, event.id))
+    return ResendResult(resent_count=service.retry_failed_sends(database, event))
 
 
 @router.post(

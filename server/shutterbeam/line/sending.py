@@ -15,14 +15,17 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from shutterbeam.core.database import get_current_time
-from shutterbeam.events.errors import EventNotFoundError
 from shutterbeam.events.models import Event
-from shutterbeam.events.service import lock_event
+from shutterbeam.faces.models import GuestFace
 from shutterbeam.line.availability import get_options
 from shutterbeam.line.messages import create_image_message, create_text_message
 from shutterbeam.line.messaging_client import push_messages
 from shutterbeam.line.models import LineAccount, LineSend, SendError, SendStatus
-from shutterbeam.line.recipients import list_sendable_photo_ids, select_linked_guests
+from shutterbeam.line.recipients import (
+    list_sendable_photo_ids,
+    lock_recipient,
+    select_linked_guests,
+)
 from shutterbeam.notifications.models import NotificationKind
 from shutterbeam.notifications.service import record_notification
 
@@ -51,22 +54,17 @@ class Attempt:
 
 def push_pending_sends(database: Session, event_id: UUID, line_user_id: str) -> datetime | None:
     """Push the recipient's sends in order, and return when to continue after a failure."""
-    try:
-        while attempt := claim_next_send(database, event_id, line_user_id):
-            error = push_messages(attempt.retry_key, attempt.request_body)
-            if retry_at := record_outcome(database, event_id, attempt, error):
-                return retry_at
-    except EventNotFoundError:
-        database.rollback()
+    while attempt := claim_next_send(database, event_id, line_user_id):
+        error = push_messages(attempt.retry_key, attempt.request_body)
+        event = lock_recipient(database, event_id, line_user_id)
+        if retry_at := record_outcome(database, event, attempt, error):
+            return retry_at
     return None
 
 
 def claim_next_send(database: Session, event_id: UUID, line_user_id: str) -> Attempt | None:
-    """Start an attempt at the recipient's first pending send, unless it is leased or waiting.
-
-    The event's lock orders this against hiding a photo, unlinking and switching LINE off.
-    """
-    event = lock_event(database, event_id)
+    """Start an attempt at the recipient's first pending send, unless it is leased or waiting."""
+    event = lock_recipient(database, event_id, line_user_id)
     sends = database.scalars(
         select(LineSend)
         .where(LineSend.event_id == event_id, LineSend.line_user_id == line_user_id)
@@ -85,6 +83,9 @@ def claim_next_send(database: Session, event_id: UUID, line_user_id: str) -> Att
 
 def start_attempt(database: Session, event: Event, send: LineSend) -> Attempt | None:
     """Return None if the send ends without an attempt."""
+    recipient = database.execute(
+        select_linked_guests(event.id).where(LineAccount.line_user_id == send.line_user_id)
+    ).first()
     photo_ids = list_sendable_photo_ids(database, event, send)
     is_repeat = send.retry_key is not None
     if send.attempts >= MAX_ATTEMPTS:
@@ -93,14 +94,14 @@ def start_attempt(database: Session, event: Event, send: LineSend) -> Attempt | 
     if is_repeat and not can_repeat_request(event, send, photo_ids):
         record_failure(database, event, send, SendError.INTERRUPTED)
         return None
-    if not photo_ids:
+    if recipient is None or not photo_ids:
         # The photos are planned again if they become sendable.
         database.delete(send)
         return None
 
     send.photo_ids = photo_ids
     send.retry_key = send.retry_key or uuid4()
-    send.request_body = send.request_body or create_request_body(database, event, send)
+    send.request_body = send.request_body or create_request_body(database, event, send, *recipient)
     send.request_created_at = send.request_created_at or get_current_time()
     send.request_share_slug = event.share_slug
     send.attempts += 1
@@ -117,12 +118,11 @@ def can_repeat_request(event: Event, send: LineSend, sendable_photo_ids: list[UU
     )
 
 
-def create_request_body(database: Session, event: Event, send: LineSend) -> dict[str, Any]:
+def create_request_body(
+    database: Session, event: Event, send: LineSend, guest_face: GuestFace, account: LineAccount
+) -> dict[str, Any]:
     messages = [create_image_message(event, photo_id) for photo_id in send.photo_ids]
     if send.has_text:
-        guest_face, account = database.execute(
-            select_linked_guests(event.id).where(LineAccount.line_user_id == send.line_user_id)
-        ).one()
         message_text = get_options(database, event.id).message_text
         messages.insert(0, create_text_message(event, guest_face, message_text, account.language))
     # Only the first push of a batch alerts the guest.
@@ -131,10 +131,9 @@ def create_request_body(database: Session, event: Event, send: LineSend) -> dict
 
 
 def record_outcome(
-    database: Session, event_id: UUID, attempt: Attempt, error: SendError | None
+    database: Session, event: Event, attempt: Attempt, error: SendError | None
 ) -> datetime | None:
-    """Return the time of the send's next attempt, if it has one."""
-    event = lock_event(database, event_id)
+    """Return the time of the send's next attempt, if it has one. Needs the recipient's lock."""
     send = database.get(LineSend, attempt.send_id, populate_existing=True)
     if send is None or send.next_attempt_at != attempt.lease_expires_at:
         # The lease expired and another task took over.

@@ -14,7 +14,11 @@ from shutterbeam.events.service import get_owned_event, lock_event
 from shutterbeam.line.availability import get_options, require_delivery_on
 from shutterbeam.line.errors import LineSendNotFoundError, NothingToResendError, UnsafeResendError
 from shutterbeam.line.models import LineAccount, LineSend, SendStatus
-from shutterbeam.line.recipients import list_sendable_photo_ids, select_linked_guests
+from shutterbeam.line.recipients import (
+    list_sendable_photo_ids,
+    lock_recipient,
+    select_linked_guests,
+)
 from shutterbeam.line.schemas import LineSettingsResponse, LineSettingsUpdate, LineStatistics
 from shutterbeam.line.sending import can_repeat_request
 from shutterbeam.line.settings import get_line_settings
@@ -77,8 +81,9 @@ def get_send(database: Session, send_id: UUID) -> LineSend:
 
 def retry_send(database: Session, send_id: UUID, user_id: UUID) -> LineSend:
     """Make a failed send pending again. Any other send is returned unchanged."""
-    event = get_owned_event(database, get_send(database, send_id).event_id, user_id)
-    lock_event(database, event.id)
+    send = get_send(database, send_id)
+    get_owned_event(database, send.event_id, user_id)
+    event = lock_recipient(database, send.event_id, send.line_user_id)
     send = get_send(database, send_id)
     if send.status == SendStatus.FAILED:
         require_delivery_on(event)
@@ -88,22 +93,20 @@ def retry_send(database: Session, send_id: UUID, user_id: UUID) -> LineSend:
     return send
 
 
-def retry_failed_sends(database: Session, event_id: UUID) -> int:
+def retry_failed_sends(database: Session, event: Event) -> int:
     """Make every failed send that may be resent pending again, and return their number."""
-    event = lock_event(database, event_id)
     require_delivery_on(event)
     send_ids = database.scalars(
         select(LineSend.id).where(
             LineSend.event_id == event.id, LineSend.status == SendStatus.FAILED
         )
     ).all()
-    # Each send has its own transaction, so that a long list does not block uploads.
-    database.commit()
     retried_count = 0
     for send_id in send_ids:
         try:
             retry_send(database, send_id, event.owner_id)
         except (LineSendNotFoundError, NothingToResendError, UnsafeResendError):
+            # Releases the recipient's lock.
             database.commit()
         else:
             retried_count += 1

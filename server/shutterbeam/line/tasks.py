@@ -1,3 +1,4 @@
+from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from sqlalchemy import select
 from shutterbeam.core.database import create_session, get_current_time
 from shutterbeam.core.redis_client import get_redis
 from shutterbeam.core.tasks import DELIVERY_QUEUE, define_task, enqueue_task
+from shutterbeam.events.errors import EventNotFoundError
 from shutterbeam.events.models import Event
 from shutterbeam.faces.models import GuestFace
 from shutterbeam.line import batching, links, logins, sending
@@ -19,7 +21,7 @@ TIMER_KEY_LIFETIME = timedelta(hours=1)
 @define_task("line.deliver_matches")
 def deliver_matches(event_id: str) -> None:
     """Plan the batches that are due, and run again when the next one is."""
-    with create_session() as database:
+    with create_session() as database, suppress(EventNotFoundError):
         event = database.get(Event, UUID(event_id))
         if event is None or not is_delivery_on(event):
             return
@@ -34,10 +36,9 @@ def deliver_matches(event_id: str) -> None:
 
 @define_task("line.push_sends")
 def push_sends(event_id: str, line_user_id: str) -> None:
-    with create_session() as database:
-        retry_at = sending.push_pending_sends(database, UUID(event_id), line_user_id)
-    if retry_at:
-        enqueue_at(retry_at, "line.push_sends", event_id, line_user_id)
+    with create_session() as database, suppress(EventNotFoundError):
+        if retry_at := sending.push_pending_sends(database, UUID(event_id), line_user_id):
+            enqueue_at(retry_at, "line.push_sends", event_id, line_user_id)
 
 
 @define_task("line.recover_delivery", every_seconds=RECOVERY_INTERVAL_SECONDS, queue=DELIVERY_QUEUE)

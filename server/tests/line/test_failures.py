@@ -1,7 +1,8 @@
+import httpx
 import pytest
 
 from shutterbeam.core.redis_client import get_redis
-from shutterbeam.line import sending
+from shutterbeam.line import messaging_client, sending
 from shutterbeam.line.settings import get_line_settings
 from tests.support.responses import get_error
 
@@ -42,6 +43,17 @@ def test_two_failures_end_the_send(failed_photo_id, linked_guest, line_event, ad
 
     assert line_event.list_outcomes() == [("failed", "server_error")]
     assert len(linked_guest.list_requests()) == 2
+
+
+def test_two_refused_connections_end_the_send(linked_guest, line_event, advance_time, monkeypatch):
+    def refuse_connection(*_arguments, **_options):
+        raise httpx.ConnectError("Connection refused")
+
+    monkeypatch.setattr(messaging_client, "call_api", refuse_connection)
+    line_event.add_match()
+    advance_time(RETRY_SECONDS)
+
+    assert line_event.list_outcomes() == [("failed", "unreachable")]
 
 
 def test_a_failed_send_notifies_the_photographer(failed_photo_id, line_event):

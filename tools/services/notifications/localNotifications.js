@@ -15,15 +15,16 @@ export const createLocalNotifications = () => {
   });
 
   return {
-    /** Asks only once. `channelName` is shown in Android's settings. */
+    /** Asks while the system allows it. `channelName` is shown in Android's settings. */
     requestPermission: async channelName => {
       // Android 13 shows its prompt only after a channel exists.
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
         name: channelName,
         importance: Notifications.AndroidImportance.HIGH,
       });
-      const {status} = await Notifications.getPermissionsAsync();
-      if (status === Notifications.PermissionStatus.UNDETERMINED) {
+      // Its `status` is already "denied" before the first prompt.
+      const {granted, canAskAgain} = await Notifications.getPermissionsAsync();
+      if (!granted && canAskAgain) {
         await Notifications.requestPermissionsAsync();
       }
     },

@@ -35,7 +35,8 @@ class Quota:
     is_used_up: bool = False
 
 
-def check_access_token(authorization: Annotated[str, Header()] = "") -> None:
+# Async, so that a push does not wait for the threads that fetch images.
+async def check_access_token(authorization: Annotated[str, Header()] = "") -> None:
     if authorization != f"Bearer {state.MESSAGING_ACCESS_TOKEN}":
         raise HTTPException(*REFUSALS[Failure.INVALID_TOKEN])
 
