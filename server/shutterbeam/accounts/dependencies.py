@@ -1,12 +1,16 @@
+from contextlib import suppress
 from typing import Annotated
 
 from fastapi import Depends, Request, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from redis import RedisError
 
 from shutterbeam.accounts.errors import UnauthorizedError
 from shutterbeam.accounts.models import User
 from shutterbeam.accounts.sessions import Caller, authenticate_token
 from shutterbeam.core.database import create_session
+from shutterbeam.core.rate_limits import enforce_rate_limit
+from shutterbeam.core.settings import get_settings
 
 RENEWED_TOKEN_HEADER = "X-Session-Token"
 
@@ -22,6 +26,9 @@ def authenticate_request(
     # A session of its own returns the connection before the route reads a long upload.
     with create_session() as database:
         caller = authenticate_token(database, credentials.credentials)
+    # Uploads must continue during a Redis outage, so this limit is skipped then.
+    with suppress(RedisError):
+        enforce_rate_limit(get_settings().user_request_limit, "request", caller.user.id)
     if caller.renewed_token:
         response.headers[RENEWED_TOKEN_HEADER] = caller.renewed_token
     return caller

@@ -57,6 +57,10 @@ def open_object(key: str) -> StreamingBody:
         raise ObjectNotFoundError("The stored file does not exist") from error
 
 
+def has_object(key: str) -> bool:
+    return any(listed_key == key for listed_key, _modified_at in list_objects(key))
+
+
 def read_object(key: str) -> bytes:
     data: bytes = open_object(key).read()
     return data

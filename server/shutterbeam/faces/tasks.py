@@ -1,8 +1,7 @@
 from uuid import UUID
 
 from shutterbeam.core.database import create_session
-from shutterbeam.core.redis_client import get_redis
-from shutterbeam.core.tasks import BULK_QUEUE, define_task, enqueue_task
+from shutterbeam.core.tasks import BULK_QUEUE, clear_task_marker, define_task, enqueue_unique_task
 from shutterbeam.events.models import Event
 from shutterbeam.faces import indexing, retention
 from shutterbeam.photos.models import Photo
@@ -27,7 +26,7 @@ def synchronize_event(event_id: str) -> None:
 @define_task("faces.backfill_event")
 def backfill_event(event_id: str) -> None:
     """Index a few pending photos, newest first, then yield the bulk queue to other work."""
-    get_redis().delete(get_backfill_key(UUID(event_id)))
+    clear_task_marker("faces.backfill_event", event_id)
     with create_session() as database:
         event = database.get(Event, UUID(event_id))
         if event is None or not retention.is_search_open(event):
@@ -61,11 +60,5 @@ def delete_expired_data() -> None:
             retention.delete_face_data_unless_open(database, event_id)
 
 
-def get_backfill_key(event_id: UUID) -> str:
-    return f"faces:backfill:{event_id}"
-
-
 def enqueue_backfill(event_id: UUID) -> None:
-    """Enqueue a backfill task, unless one for this event is already waiting."""
-    if get_redis().set(get_backfill_key(event_id), 1, nx=True, ex=indexing.LEASE_DURATION):
-        enqueue_task("faces.backfill_event", event_id, queue=BULK_QUEUE)
+    enqueue_unique_task("faces.backfill_event", event_id, queue=BULK_QUEUE)

@@ -14,7 +14,7 @@ from shutterbeam.core.errors import ApiError
 from shutterbeam.core.live import publish_event_change
 from shutterbeam.core.outages import OUTAGE_ERRORS
 from shutterbeam.core.storage import read_object, write_object
-from shutterbeam.core.tasks import BULK_QUEUE, enqueue_task
+from shutterbeam.core.tasks import enqueue_task
 from shutterbeam.credits.service import charge_photo, lock_user
 from shutterbeam.events.models import Event
 from shutterbeam.events.service import lock_event
@@ -22,6 +22,7 @@ from shutterbeam.imaging import Grade, render_renditions
 from shutterbeam.photos.changes import record_change
 from shutterbeam.photos.leases import claim_photo, release_after_outage
 from shutterbeam.photos.models import Photo, PhotoStatus
+from shutterbeam.photos.reapply import enqueue_regrade
 
 logger = logging.getLogger(__name__)
 
@@ -106,7 +107,7 @@ def finish_render(claimed: Photo, error_code: str | None) -> None:
         if event.face_search_enabled:
             enqueue_task("faces.index_photo", photo.id)
         if photo.needs_render:
-            enqueue_task("photos.regrade_next_photo", event.id, queue=BULK_QUEUE)
+            enqueue_regrade(event.id)
 
 
 def lock_leased_photo(database: Session, claimed: Photo) -> tuple[User, Event, Photo] | None:

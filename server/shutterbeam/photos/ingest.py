@@ -33,6 +33,7 @@ from shutterbeam.photos.models import (
     PhotoTombstone,
     get_photo_prefix,
 )
+from shutterbeam.photos.reapply import enqueue_regrade
 from shutterbeam.photos.schemas import CameraMetadata
 from shutterbeam.photos.uploads import Upload
 from shutterbeam.presets.service import get_grade
@@ -73,7 +74,7 @@ def store_photo(event: Event, upload: Upload) -> Photo:
     if photo.status == PhotoStatus.PROCESSING:
         enqueue_task("photos.grade_photo", photo.id)
     else:
-        enqueue_task("photos.regrade_next_photo", event.id, queue=BULK_QUEUE)
+        enqueue_regrade(event.id)
         enqueue_task("faces.index_photo", photo.id, queue=BULK_QUEUE)
         publish_event_change(event.id, "photos")
     return photo

@@ -9,15 +9,23 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from shutterbeam.core.database import create_session, get_current_time
+from shutterbeam.core.settings import get_settings
 from shutterbeam.photos.models import Photo, PhotoStatus
 
-LIVE_LEASE = timedelta(seconds=60)
 # The bulk worker has a low priority, so a busy machine can slow its renders greatly.
-BULK_LEASE = timedelta(minutes=5)
+BULK_LEASE_FACTOR = 5
 # A photo that no task has claimed within this time is enqueued again.
 ENQUEUE_TIMEOUT = timedelta(seconds=15)
 RELEASE_ATTEMPTS = 30
 RELEASE_RETRY_SECONDS = 2
+
+
+def get_live_lease() -> timedelta:
+    return timedelta(seconds=get_settings().render_lease_seconds)
+
+
+def get_bulk_lease() -> timedelta:
+    return get_live_lease() * BULK_LEASE_FACTOR
 
 
 def get_enqueue_deadline() -> datetime:

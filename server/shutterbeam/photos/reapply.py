@@ -5,12 +5,17 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
-from shutterbeam.core.tasks import BULK_QUEUE, enqueue_task
+from shutterbeam.core.tasks import BULK_QUEUE, enqueue_unique_task
 from shutterbeam.events.models import Event
 from shutterbeam.events.service import lock_event
 from shutterbeam.photos.models import Photo, PhotoStatus
 from shutterbeam.photos.schemas import ReapplyProgress
 from shutterbeam.presets.service import get_grade
+
+
+def enqueue_regrade(event_id: UUID) -> None:
+    """Each task enqueues its successor, so a second waiting one would stay until the last photo."""
+    enqueue_unique_task("photos.regrade_next_photo", event_id, queue=BULK_QUEUE)
 
 
 def start_reapply(database: Session, event_id: UUID) -> ReapplyProgress:
@@ -29,7 +34,7 @@ def start_reapply(database: Session, event_id: UUID) -> ReapplyProgress:
     event.reapply_total_count = event.photo_count
     progress = get_reapply_progress(database, event)
     database.commit()
-    enqueue_task("photos.regrade_next_photo", event.id, queue=BULK_QUEUE)
+    enqueue_regrade(event.id)
     return progress
 
 

@@ -13,7 +13,13 @@ from shutterbeam.core.archives import ArchiveEntry
 from shutterbeam.core.database import create_session
 from shutterbeam.core.errors import NotFoundError, ServiceUnavailableError
 from shutterbeam.core.redis_client import get_redis
-from shutterbeam.core.storage import ObjectNotFoundError, read_object, stream_object, write_object
+from shutterbeam.core.storage import (
+    ObjectNotFoundError,
+    has_object,
+    read_object,
+    stream_object,
+    write_object,
+)
 from shutterbeam.core.tasks import BULK_QUEUE, enqueue_task
 from shutterbeam.events.models import Event
 from shutterbeam.imaging import Grade, render_full_size, render_original_preview, render_renditions
@@ -21,7 +27,10 @@ from shutterbeam.photos.errors import PhotoNotFoundError, RenditionNotFoundError
 from shutterbeam.photos.models import Photo
 
 RENDER_TIMEOUT_SECONDS = 120
-RENDER_POLL_SECONDS = 0.1
+# Each poll reads storage and the database, so a download that keeps waiting polls less often.
+FIRST_POLL_SECONDS = 0.1
+MAX_POLL_SECONDS = 2
+POLL_BACKOFF_FACTOR = 1.3
 # Concurrent downloads of one file enqueue its render once in this period.
 RENDER_REQUEST_SECONDS = 30
 
@@ -55,11 +64,13 @@ def stream_rendition(photo: Photo, rendition: Rendition) -> Iterator[bytes]:
         rendition = Rendition.GRADED
 
     deadline = time.monotonic() + RENDER_TIMEOUT_SECONDS
+    poll_seconds = FIRST_POLL_SECONDS
     while time.monotonic() < deadline:
         with suppress(ObjectNotFoundError):
             return stream_object(photo.get_rendition_key(rendition))
         request_render(photo, rendition)
-        time.sleep(RENDER_POLL_SECONDS)
+        time.sleep(poll_seconds)
+        poll_seconds = min(poll_seconds * POLL_BACKOFF_FACTOR, MAX_POLL_SECONDS)
         # A regrade moves the renditions to a new prefix.
         photo = reload_photo(photo.id)
     raise ServiceUnavailableError(f"{rendition} was not rendered in {RENDER_TIMEOUT_SECONDS} s")
@@ -87,6 +98,9 @@ def write_on_demand_rendition(photo_id: UUID, rendition: Rendition) -> None:
         if photo is None:
             return
         stored_watermark = find_watermark(database, database.get_one(Event, photo.event_id))
+    # A download that waits behind a long queue requests its render more than once.
+    if has_object(photo.get_rendition_key(rendition)):
+        return
     source = read_object(photo.source_key)
     grade = Grade.model_validate(photo.grade)
     watermark = None

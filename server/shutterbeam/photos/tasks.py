@@ -3,27 +3,35 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from shutterbeam.core.database import create_session
-from shutterbeam.core.tasks import BULK_QUEUE, define_task, enqueue_task
+from shutterbeam.core.tasks import BULK_QUEUE, clear_task_marker, define_task, enqueue_task
 from shutterbeam.photos.grading import grade_next_photo
-from shutterbeam.photos.leases import BULK_LEASE, LIVE_LEASE, is_claimable, renew_expired_uploads
+from shutterbeam.photos.leases import (
+    get_bulk_lease,
+    get_live_lease,
+    is_claimable,
+    renew_expired_uploads,
+)
 from shutterbeam.photos.models import Photo, PhotoStatus
 from shutterbeam.photos.orphans import delete_orphaned_objects
-from shutterbeam.photos.reapply import finish_reapply
+from shutterbeam.photos.reapply import enqueue_regrade, finish_reapply
 from shutterbeam.photos.renditions import Rendition, write_on_demand_rendition
+
+DAY_SECONDS = 24 * 60 * 60
 
 
 @define_task("photos.grade_photo")
 def grade_photo(photo_id: str) -> None:
     is_new_upload = (Photo.id == UUID(photo_id)) & (Photo.status == PhotoStatus.PROCESSING)
-    grade_next_photo(is_new_upload, LIVE_LEASE)
+    grade_next_photo(is_new_upload, get_live_lease())
 
 
 @define_task("photos.regrade_next_photo")
 def regrade_next_photo(event_id: str) -> None:
     """Regrade one photo and enqueue the next, so that other bulk tasks run in between."""
+    clear_task_marker("photos.regrade_next_photo", event_id)
     is_published = (Photo.event_id == UUID(event_id)) & (Photo.status == PhotoStatus.READY)
-    if grade_next_photo(is_published, BULK_LEASE):
-        enqueue_task("photos.regrade_next_photo", event_id, queue=BULK_QUEUE)
+    if grade_next_photo(is_published, get_bulk_lease()):
+        enqueue_regrade(UUID(event_id))
     else:
         with create_session() as database:
             finish_reapply(database, UUID(event_id))
@@ -53,9 +61,14 @@ def recover_regrades() -> None:
             .having(func.bool_and(is_claimable()))
         ).all()
     for event_id in event_ids:
-        enqueue_task("photos.regrade_next_photo", event_id, queue=BULK_QUEUE)
+        enqueue_regrade(event_id)
 
 
-@define_task("photos.sweep_orphans", every_seconds=24 * 60 * 60, queue=BULK_QUEUE)
+@define_task(
+    "photos.sweep_orphans",
+    every_seconds=DAY_SECONDS,
+    queue=BULK_QUEUE,
+    time_limit_seconds=DAY_SECONDS,
+)
 def sweep_orphans() -> None:
     delete_orphaned_objects()

@@ -36,7 +36,9 @@ def test_oversized_json_body_returns_413(account):
     assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
 
 
-@pytest.mark.parametrize("secret_key", ["short", "ab" * 32])
+@pytest.mark.parametrize(
+    "secret_key", ["short", "ab" * 32, "change-me-to-a-long-random-value-0123456789"]
+)
 def test_weak_secret_is_refused(stack, secret_key):
     with pytest.raises(ValidationError, match="SECRET_KEY"):
         Settings(secret_key=secret_key)

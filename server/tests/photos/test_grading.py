@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from botocore.exceptions import EndpointConnectionError
@@ -7,10 +8,11 @@ from sqlalchemy import update
 from shutterbeam.core.database import get_current_time
 from shutterbeam.core.redis_client import get_redis
 from shutterbeam.core.storage import write_object
+from shutterbeam.core.tasks import BULK_QUEUE
 from shutterbeam.imaging import CorruptImageError
-from shutterbeam.photos import grading, orphans
+from shutterbeam.photos import grading, orphans, renditions
 from shutterbeam.photos.models import Photo
-from shutterbeam.photos.tasks import grade_photo
+from shutterbeam.photos.tasks import grade_photo, render_on_demand
 from tests.support.images import create_jpeg, open_image
 from tests.support.storage import list_event_keys
 
@@ -139,6 +141,22 @@ def test_reapply_lost_with_redis_is_recovered(account, event, run_tasks):
     get_redis().flushdb()
     run_tasks("photos.recover_regrades")
     assert account.get_photo(photo)["version"] == 2
+
+
+def test_repeated_regrade_requests_leave_one_waiting_task(account, event):
+    account.add_photo(event)
+    for _ in range(3):
+        account.post(f"/events/{event['id']}/reapply")
+    assert get_redis().llen(BULK_QUEUE) == 1
+
+
+def test_repeated_request_for_a_full_size_rendition_renders_once(account, event, monkeypatch):
+    photo = account.add_photo(event)
+    render = Mock(wraps=renditions.render_full_size)
+    monkeypatch.setattr(renditions, "render_full_size", render)
+    for _ in range(2):
+        render_on_demand(photo["id"], "graded_full")
+    assert render.call_count == 1
 
 
 def test_undecodable_photo_fails_at_no_cost(account, event, fail_next_render):
