@@ -20,6 +20,7 @@ const MAX_BAR_HEIGHT = 96;
 const LABEL_HEIGHT = 17;
 const BAR_GAP = 8;
 const MAX_SLOT_WIDTH = 104;
+const MAX_BAR_WIDTH = 56;
 const CHARACTER_WIDTH = 8.5;
 const CARD_INSET = spacing.md + 1;
 
@@ -68,6 +69,7 @@ const UploadsChart = ({uploadsPerHour, timeZone}) => {
     labelWidth,
     Math.min(MAX_SLOT_WIDTH, availableWidth / bars.length),
   );
+  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth - BAR_GAP);
   const width = Math.max(availableWidth, slotWidth * bars.length);
   const startX = (width - slotWidth * bars.length) / 2;
   const height = BASELINE_Y + LABEL_HEIGHT * (hasSeveralDays ? 2 : 1) + 4;
@@ -83,9 +85,9 @@ const UploadsChart = ({uploadsPerHour, timeZone}) => {
     return (
       <Fragment key={time}>
         <Rect
-          x={centerX - (slotWidth - BAR_GAP) / 2}
+          x={centerX - barWidth / 2}
           y={BASELINE_Y - barHeight}
-          width={slotWidth - BAR_GAP}
+          width={barWidth}
           height={barHeight}
           rx={Math.min(4, barHeight / 2)}
           fill={`url(#${gradientId}${gradientName})`}

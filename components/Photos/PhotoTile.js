@@ -46,7 +46,7 @@ const PhotoTile = ({photo, isSelected, onPress, onLongPress}) => {
         </>
       )}
       {photo.isHidden && (
-        <View style={[styles.badge, styles.stateBadge]}>
+        <View style={[styles.badge, styles.stateBadge, styles.hidden]}>
           <Icon name="eye-off" size={14} />
         </View>
       )}
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   stateBadge: {left: 6, bottom: 6},
+  hidden: {backgroundColor: colors.borderStrong},
   awaiting: {backgroundColor: colors.warning},
   checkbox: {
     top: 6,

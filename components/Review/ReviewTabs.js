@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {useRemovalRequests} from '../../tools/api/removalRequests';
@@ -11,11 +10,11 @@ import WaitingPhotos from './WaitingPhotos';
 
 const ReviewTabs = ({event, tab, onTabChange}) => {
   const {t} = useTranslation('control');
-  const queue = useReviewQueue(event.id, {isLive: useIsFocused()});
+  const queue = useReviewQueue(event.id);
   const requests = useRemovalRequests(event.id, useFocusedQueryOptions());
   const counts = {photos: queue.waitingCount, requests: requests.items.length};
 
-  useUnsavedChangesGuard(queue.failedChanges.length > 0);
+  useUnsavedChangesGuard(queue.hasUnsavedChanges);
 
   const tabs = Object.entries(counts).map(([key, count]) => ({
     key,

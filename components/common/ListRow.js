@@ -46,7 +46,10 @@ const ListRow = ({
         </Text>
       )}
       {right}
-      {isSelected && <Icon name="checkmark" color="accent" />}
+      {/* An unselected option keeps the space, so its text does not reflow. */}
+      {isSelected !== undefined && (
+        <Icon name="checkmark" color={isSelected ? 'accent' : 'transparent'} />
+      )}
       {hasChevron && (
         <Icon name="chevron-forward" size={sizes.iconSmall} color="textMuted" />
       )}

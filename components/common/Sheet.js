@@ -6,6 +6,7 @@ import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors, durations, radii, sizes, spacing} from '../../constants/theme';
+import {useFeedback} from '../../tools/stores/FeedbackProvider';
 import FeedbackHost from './FeedbackHost';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -18,6 +19,8 @@ import Text from './Text';
 const Sheet = ({isVisible, title, onClose, children}) => {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  const hasDialog = useFeedback(state => state.dialog !== null);
+  const closeDialog = useFeedback(state => state.closeDialog);
 
   return (
     <Modal
@@ -26,7 +29,8 @@ const Sheet = ({isVisible, title, onClose, children}) => {
       navigationBarTranslucent
       visible={isVisible}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+      // Android sends Back to the modal, and not to a dialog inside it.
+      onRequestClose={hasDialog ? () => closeDialog(false) : onClose}>
       <GestureHandlerRootView style={styles.root}>
         <FeedbackHost>
           <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />

@@ -16,6 +16,7 @@ export {default as LargeHeader} from './LargeHeader';
 export {default as ListGroup} from './ListGroup';
 export {default as ListRow} from './ListRow';
 export {default as LoadingState} from './LoadingState';
+export {default as NumberedSteps} from './NumberedSteps';
 export {default as PagedList} from './PagedList';
 export {default as PhotoImage} from './PhotoImage';
 export {default as Pill} from './Pill';

@@ -35,7 +35,7 @@ describe('the PIN', () => {
     await submitPin('4821');
 
     await screen.findByText('4821');
-    await expect(guest.listPhotoIds()).rejects.toThrow('pin_required');
+    await expect(guest.listPhotoIds()).rejects.toThrow('pin_not_entered');
   });
 
   it.each(['48 21', '４８２１', '๔๘๒๑'])('reads %s as 4821', async pin => {
@@ -107,6 +107,15 @@ describe('the own-photos mode', () => {
     await screen.findByText(/^Face search must stay on/);
     expect(screen.getByRole('switch', {name: 'Face search'})).toBeDisabled();
   });
+});
+
+it('warns in the event editor that face search off deletes face data', async () => {
+  await updateEvent({faceSearchEnabled: true});
+  await renderScreen('EventEditor');
+
+  await press('Face search', 'switch');
+
+  expect(await screen.findByText(/^Saving deletes/)).toBeOnTheScreen();
 });
 
 describe('the slideshow link', () => {

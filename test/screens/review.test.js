@@ -166,6 +166,16 @@ describe('a photo that awaits review', () => {
     await expectGuestPhotos([photo]);
   });
 
+  it('asks before the screen closes with its decision unsaved', async () => {
+    const {setOnline} = await openReview();
+    await setOnline(false);
+    await press('Approve');
+
+    await press('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('is not published by Approve all while its hiding is unsaved', async () => {
     await uploadPhoto('OLDER.JPG', {takenAt: '2020-01-01T00:00:00Z'});
     const {setOnline} = await openReview();

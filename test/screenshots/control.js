@@ -122,7 +122,21 @@ module.exports = async ({openApp, navigate, capture, t}) => {
     await capture(page, 'editor-locked');
   };
 
+  const captureShootingEvent = async () => {
+    await press(t('actions.close'));
+    await page.addStyleTag({
+      content: '[data-testid="cameraControl"] {display: none}',
+    });
+    await navigate(page, 'ConnectCamera', {eventId});
+    await press(t('camera:connect.findCamera'));
+    await waitForText(t('camera:counts.ready'));
+    await navigate(page, 'Tabs', {screen: 'Events'});
+    await waitForText(t('events:list.shootingNow'));
+    await capture(page, 'shooting-now');
+  };
+
   await captureReview();
   await captureGallery();
   await captureGuestAccess();
+  await captureShootingEvent();
 };

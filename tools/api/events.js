@@ -1,6 +1,7 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useId} from 'react';
 
+import {useFtpPasswordStore} from '../ftp/useFtpPasswordStore';
 import {useApi} from './ApiProvider';
 import {memoryOnly} from './queryCache';
 import {queryKeys} from './queryKeys';
@@ -103,6 +104,7 @@ export const useResetSlideshowToken = eventId => {
 export const useDeleteEvent = eventId => {
   const api = useApi();
   const queryClient = useQueryClient();
+  const ftpPasswordStore = useFtpPasswordStore();
   return useMutation({
     mutationFn: () => api.delete(`/events/${eventId}`),
     onSuccess: () => {
@@ -112,6 +114,7 @@ export const useDeleteEvent = eventId => {
       queryClient.removeQueries({
         predicate: query => query.queryKey.includes(eventId),
       });
+      return ftpPasswordStore.removePassword(eventId);
     },
   });
 };

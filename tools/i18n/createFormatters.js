@@ -14,6 +14,16 @@ const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 const parseDate = value =>
   typeof value === 'string' ? parseISO(value) : new Date(value);
 
+// Hermes throws for a timeZone that the operating system lacks, such as
+// Europe/Kyiv on older phones. The device's time zone then applies.
+const createDateFormat = (locale, options) => {
+  try {
+    return new Intl.DateTimeFormat(locale, options);
+  } catch {
+    return new Intl.DateTimeFormat(locale, {...options, timeZone: undefined});
+  }
+};
+
 /**
  * Creates the formatters for `locale`. Date arguments are ISO strings, Dates or
  * epoch milliseconds; `timeZone` defaults to the device's.
@@ -23,7 +33,7 @@ export const createFormatters = (locale, t) => {
     maximumFractionDigits: 1,
   });
   const formatInstant = (value, options) =>
-    new Intl.DateTimeFormat(locale, options).format(parseDate(value));
+    createDateFormat(locale, options).format(parseDate(value));
 
   return {
     locale,

@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {useEventStatistics} from '../api/events';
 import {isAwaitingReview} from '../api/photoList';
 import {usePhotos} from '../api/photos';
+import {useFocusedQueryOptions} from '../api/useFocusedQueryOptions';
 import {useUnsavedChanges} from './useUnsavedChanges';
 
 export const REVIEW_FILTER = {awaitingReview: true};
@@ -32,9 +33,13 @@ const useArrivalOrder = photos => {
  * The event's photos that await review. A decision ('approve' or 'hide') removes
  * its photo from `photos` at once and is saved in the background.
  */
-export const useReviewQueue = (eventId, {isLive}) => {
+export const useReviewQueue = eventId => {
+  const {enabled: isLive, refetchInterval} = useFocusedQueryOptions();
   const query = usePhotos(eventId, REVIEW_FILTER, {isLive});
-  const statistics = useEventStatistics(eventId, {enabled: query.hasMore}).data;
+  const statistics = useEventStatistics(eventId, {
+    enabled: isLive && query.hasMore,
+    refetchInterval,
+  }).data;
   const {changes, failedChanges, saveChange, retryChanges} =
     useUnsavedChanges(eventId);
   const [history, setHistory] = useState([]);
