@@ -43,10 +43,18 @@ PROBE_COLORS = np.array([list(product(range(0, 256, 51), repeat=3))], dtype=np.u
 def find_profile(
     image: Image.Image, tags: ExifTags, color_space: ColorSpace | None
 ) -> bytes | None:
-    """Return the ICC profile that `image` embeds or implies. None means sRGB."""
-    if embedded_profile := image.info.get("icc_profile"):
+    """Return the ICC profile that `image` embeds or implies. None means sRGB.
+
+    `color_space` is that of the original from which `image` was resized. A resizer that ignores
+    EXIF's colour space labels the unconverted pixels as sRGB, so such a profile is overridden.
+    """
+    embedded_profile = image.info.get("icc_profile")
+    is_adobe_rgb_proxy = color_space == "adobe_rgb" and not (
+        embedded_profile and _build_transform(embedded_profile, "RGB")
+    )
+    if embedded_profile and not is_adobe_rgb_proxy:
         return bytes(embedded_profile)
-    if color_space == "adobe_rgb" or tags.declares_adobe_rgb:
+    if is_adobe_rgb_proxy or tags.declares_adobe_rgb:
         return build_profile(ADOBE_RGB, decode_adobe_rgb)
     if code_points := image.info.get("nclx_profile"):
         return build_profile(

@@ -7,8 +7,9 @@ from PIL import Image
 
 from shutterbeam.imaging.color_profiles import ColorSpace, convert_to_srgb, find_profile
 from shutterbeam.imaging.exif import ExifTags
-from shutterbeam.imaging.formats import identify_format, open_image
+from shutterbeam.imaging.formats import JPEG, identify_format, open_image
 from shutterbeam.imaging.geometry import Size, apply_orientation, fit_size
+from shutterbeam.imaging.jpeg_scans import remove_end_marker
 
 
 @dataclass(frozen=True)
@@ -24,8 +25,9 @@ class DecodedPhoto:
 def decode_photo(
     data: bytes, long_edge: int | None, color_space: ColorSpace | None = None
 ) -> DecodedPhoto:
-    file = BytesIO(data)
-    with open_image(file, identify_format(file)) as image:
+    file_format = identify_format(BytesIO(data))
+    file = BytesIO(remove_end_marker(data) if file_format is JPEG else data)
+    with open_image(file, file_format) as image:
         tags = ExifTags(image)
         profile = find_profile(image, tags, color_space)
         target_size = fit_size(image.size, long_edge)

@@ -37,7 +37,7 @@ def render_renditions(
     watermark: Watermark | None = None,
     color_space: ColorSpace | None = None,
 ) -> Renditions:
-    """Render `graded` and `thumbnail`. `color_space` applies if `data` embeds no profile."""
+    """Render `graded` and `thumbnail`. `color_space` is that of a proxy's original."""
     planes = grade_planes(decode_planes(data, GRADED_LONG_EDGE, color_space), grade)
     image = _compose_image(planes, watermark)
     thumbnail = image.resize(

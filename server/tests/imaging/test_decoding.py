@@ -15,7 +15,7 @@ from shutterbeam.imaging import (
     render_original_preview,
     render_renditions,
 )
-from shutterbeam.imaging.color_profiles import DISPLAY_P3, build_profile
+from shutterbeam.imaging.color_profiles import DISPLAY_P3, SRGB, build_profile
 from shutterbeam.imaging.transfer_functions import decode_srgb
 from tests.imaging.support import PORTRAIT, encode_image, measure_difference, read_pixels
 from tests.support.images import create_jpeg, open_image
@@ -152,6 +152,22 @@ def test_interop_index_r03_means_adobe_rgb():
 
 def test_color_space_argument_applies_to_a_file_without_profile():
     pixels = render_graded_pixels(encode_flat_color(ADOBE_RGB_ORANGE), color_space="adobe_rgb")
+
+    assert pixels[32, 32] == pytest.approx(SRGB_ORANGE, abs=3)
+
+
+def test_color_space_argument_overrides_the_srgb_profile_that_a_resizer_adds():
+    data = encode_flat_color(ADOBE_RGB_ORANGE, icc_profile=build_profile(SRGB, decode_srgb))
+
+    pixels = render_graded_pixels(data, color_space="adobe_rgb")
+
+    assert pixels[32, 32] == pytest.approx(SRGB_ORANGE, abs=3)
+
+
+def test_color_space_argument_yields_to_a_wide_gamut_profile():
+    data = encode_flat_color(DISPLAY_P3_ORANGE, icc_profile=build_profile(DISPLAY_P3, decode_srgb))
+
+    pixels = render_graded_pixels(data, color_space="adobe_rgb")
 
     assert pixels[32, 32] == pytest.approx(SRGB_ORANGE, abs=3)
 
