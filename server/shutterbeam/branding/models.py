@@ -18,9 +18,17 @@ class Branding(Record):
         ForeignKey("events.id", ondelete="CASCADE"), index=True
     )
     # A stored logo never changes: its replacement gets a new id.
-    logo_id: Mapped[UUID | None]
+    logo_id: Mapped[UUID | None] = mapped_column(unique=True)
     position: Mapped[Position] = mapped_column(Text)
     size: Mapped[int]
     opacity: Mapped[int]
     studio_name: Mapped[str | None]
     studio_url: Mapped[str | None]
+
+
+class LogoUpload(Record):
+    """A logo that can be previewed, and that no branding uses yet."""
+
+    __tablename__ = "logo_uploads"
+
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)

@@ -10,7 +10,7 @@ from shutterbeam.branding.schemas import (
     WatermarkPreviewResponse,
 )
 from shutterbeam.core.database import Database
-from shutterbeam.core.errors import RateLimitedError, describe_errors
+from shutterbeam.core.errors import ForbiddenError, RateLimitedError, describe_errors
 from shutterbeam.core.rate_limits import enforce_rate_limit
 from shutterbeam.events.dependencies import EVENT_ERRORS, OwnedEvent
 from shutterbeam.imaging import Grade, render_preview
@@ -21,7 +21,7 @@ PREVIEW_RATE_LIMIT = "900/minute"
 LANDSCAPE_PREVIEW_SIZE = (810, 540)
 PORTRAIT_PREVIEW_SIZE = (360, 540)
 
-LOGO_ERRORS = describe_errors(editing.LogoNotFoundError)
+LOGO_ERRORS = describe_errors(ForbiddenError, editing.LogoNotFoundError)
 
 router = APIRouter()
 
@@ -41,9 +41,9 @@ def replace_account_branding(
 
 
 @router.post("/branding/logos", status_code=201, **IMAGE_UPLOAD_ROUTE_OPTIONS)
-def upload_logo(image: UploadedImage, user: CurrentUser) -> LogoResponse:
+def upload_logo(image: UploadedImage, user: CurrentUser, database: Database) -> LogoResponse:
     """The logo is kept for a day unless it is saved as a `logoId`."""
-    return LogoResponse(id=editing.store_logo_upload(user.id, image))
+    return LogoResponse(id=editing.store_logo_upload(database, user.id, image))
 
 
 @router.post("/branding/preview", responses=LOGO_ERRORS | describe_errors(RateLimitedError))

@@ -1,6 +1,11 @@
+from datetime import timedelta
+from uuid import uuid4
+
 import pytest
+import time_machine
 
 from shutterbeam.branding.service import Studio, get_studio, list_referenced_keys
+from shutterbeam.core.database import get_current_time
 from shutterbeam.events.models import Event
 from tests.imaging.support import create_logo, read_pixels
 from tests.presets.support import decode_data_uri, list_keys
@@ -122,10 +127,26 @@ def test_preview_shows_an_unsaved_logo_in_both_orientations(account):
     assert account.get("/branding").json()["logoId"] is None
 
 
-def test_logo_of_another_user_cannot_be_used(account, create_account):
-    other_branding = save_watermark(create_account(), GREEN)
+@pytest.mark.parametrize("create_fields", [create_watermark_fields, save_watermark])
+def test_logo_of_another_user_returns_403(account, create_account, create_fields):
+    other_fields = create_fields(create_account(), GREEN)
 
-    assert account.put("/branding", json=other_branding).json()["code"] == "logo_not_found"
+    assert account.put("/branding", json=other_fields).status_code == 403
+
+
+def test_unknown_logo_is_refused(account):
+    response = account.put("/branding", json={"logoId": str(uuid4())})
+
+    assert response.json()["code"] == "logo_not_found"
+
+
+def test_unsaved_logo_expires_after_a_day(account, run_tasks):
+    fields = create_watermark_fields(account, GREEN)
+
+    with time_machine.travel(get_current_time() + timedelta(hours=25)):
+        run_tasks("branding.delete_expired_uploads")
+
+    assert account.put("/branding", json=fields).json()["code"] == "logo_not_found"
 
 
 @pytest.mark.parametrize("method", ["GET", "PUT", "DELETE"])
