@@ -11,6 +11,7 @@ from sqlalchemy import Text, cast, or_, select
 from sqlalchemy.orm import Session
 
 import shutterbeam.models  # noqa: F401
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.accounts.models import User
 from shutterbeam.accounts.schemas import normalize_email
 from shutterbeam.core.database import create_session, get_current_time
@@ -61,7 +62,7 @@ def list_promo_codes() -> None:
     Console().print(table)
 
 
-def find_user_id(database: Session, account: str) -> UUID:
+def resolve_user_id(database: Session, account: str) -> UUID:
     identifier = normalize_email(account)
     users = database.scalars(
         select(User).where(or_(User.email == identifier, cast(User.id, Text) == identifier))
@@ -82,7 +83,7 @@ def grant_credits(
 ) -> None:
     """Give a user free credits."""
     with create_session() as database:
-        user = service.lock_user(database, find_user_id(database, account))
+        user = lock_user(database, resolve_user_id(database, account))
         service.grant_credits(database, user, credits, f"operator/{uuid4()}", note)
         database.commit()
     typer.echo(f"Granted {credits} credits to {user.email}; the balance is {user.credit_balance}")

@@ -17,3 +17,14 @@ def lock_user(database: Session, user_id: UUID) -> User:
     if user is None:
         raise UnauthorizedError(f"User {user_id} was deleted")
     return user
+
+
+def lock_caller(database: Session, caller: User) -> User:
+    """Lock the detached `caller`, unless a password change has since revoked their token.
+
+    Otherwise a request that began with the old password could undo a reset.
+    """
+    user = lock_user(database, caller.id)
+    if user.password_hash != caller.password_hash:
+        raise UnauthorizedError("The session token was revoked by a password change")
+    return user

@@ -1,7 +1,6 @@
 from fastapi import APIRouter
 
 from shutterbeam.accounts import pages, service
-from shutterbeam.accounts.deletion import delete_account
 from shutterbeam.accounts.dependencies import ClientAddress, CurrentCaller, CurrentUser
 from shutterbeam.accounts.errors import (
     EmailTakenError,
@@ -9,7 +8,7 @@ from shutterbeam.accounts.errors import (
     InvalidCredentialsError,
     SocialSignInError,
 )
-from shutterbeam.accounts.models import LinkPurpose, SignInMethod, User
+from shutterbeam.accounts.models import LinkPurpose, User
 from shutterbeam.accounts.schemas import (
     AccountDeletion,
     CodeLogin,
@@ -103,6 +102,4 @@ def change_password(change: PasswordChange, user: CurrentUser, database: Databas
     responses=describe_errors(IncorrectPasswordError, RateLimitedError),
 )
 def delete_user(deletion: AccountDeletion, user: CurrentUser, database: Database) -> None:
-    if user.sign_in_method is SignInMethod.EMAIL:
-        service.confirm_password(user, deletion.current_password)
-    delete_account(database, user.id)
+    service.delete_own_account(database, user, deletion.current_password)

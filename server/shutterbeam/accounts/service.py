@@ -6,13 +6,14 @@ from sqlalchemy import delete, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
+from shutterbeam.accounts.deletion import delete_account
 from shutterbeam.accounts.errors import (
     EmailTakenError,
     IncorrectPasswordError,
     InvalidCredentialsError,
 )
 from shutterbeam.accounts.links import consume_link
-from shutterbeam.accounts.locking import lock_user
+from shutterbeam.accounts.locking import lock_caller, lock_user
 from shutterbeam.accounts.models import (
     AccountLink,
     AuthSession,
@@ -120,7 +121,7 @@ def update_profile(database: Session, user: User, update: ProfileUpdate) -> User
             confirm_password(user, update.current_password)
         enforce_rate_limit(get_account_settings().account_mail_limit, "verification-mail", user.id)
 
-    user = lock_user(database, user.id)
+    user = lock_caller(database, user)
     user.display_name = update.display_name or user.display_name
     user.language = update.language or user.language
     if new_email:
@@ -148,11 +149,17 @@ def change_password(database: Session, user: User, change: PasswordChange) -> Si
     """Return a new token for the calling device; every earlier token stops working."""
     confirm_password(user, change.current_password)
     password_hash = hash_password(change.new_password)
-    user = lock_user(database, user.id)
+    user = lock_caller(database, user)
     replace_password(database, user, password_hash)
     result = sign_in_user(database, user)
     enqueue_notice("password-changed", user.email, user.language)
     return result
+
+
+def delete_own_account(database: Session, user: User, current_password: str) -> None:
+    if user.sign_in_method is SignInMethod.EMAIL:
+        confirm_password(user, current_password)
+    delete_account(database, lock_caller(database, user).id)
 
 
 def reset_password(database: Session, token: str, new_password: str) -> None:

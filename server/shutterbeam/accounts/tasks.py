@@ -1,7 +1,7 @@
 from uuid import UUID
 
 import httpx
-from sqlalchemy import delete, select
+from sqlalchemy import delete, or_, select
 
 from shutterbeam.accounts.links import create_link
 from shutterbeam.accounts.mail import MAIL_TASK_ERRORS, send_account_mail
@@ -15,9 +15,13 @@ from shutterbeam.core.translations import Language
 
 @define_task("accounts.send_link_mails", retry_on=OUTAGE_ERRORS)
 def send_link_mails(purpose: str, email: str) -> None:
-    """Enqueue one mail for each account at `email`; they differ in their sign-in method."""
+    """Enqueue one mail for each account at `email`; they differ in their sign-in method.
+
+    The unconfirmed contact address of a social account can be a stranger's, so it gets none.
+    """
+    is_trusted = or_(User.password_hash.is_not(None), User.is_email_verified)
     with create_session() as database:
-        user_ids = database.scalars(select(User.id).where(User.email == email)).all()
+        user_ids = database.scalars(select(User.id).where(User.email == email, is_trusted)).all()
     for user_id in user_ids:
         enqueue_task("accounts.send_link_mail", purpose, user_id, queue=DELIVERY_QUEUE)
 

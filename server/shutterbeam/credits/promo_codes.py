@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.core.database import get_current_time
 from shutterbeam.credits.errors import (
     PromoCodeAlreadyUsedError,
@@ -15,7 +16,7 @@ from shutterbeam.credits.errors import (
 )
 from shutterbeam.credits.models import CreditTransaction, PromoCode, TransactionKind
 from shutterbeam.credits.schemas import CreditGrant
-from shutterbeam.credits.service import grant_credits, lock_user
+from shutterbeam.credits.service import grant_credits
 
 
 def normalize_code(code: str) -> str:

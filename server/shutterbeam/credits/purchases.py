@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from shutterbeam.accounts.errors import UnauthorizedError
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.accounts.models import User
 from shutterbeam.core.tasks import DELIVERY_QUEUE, enqueue_task
 from shutterbeam.credits.errors import (
@@ -19,7 +20,7 @@ from shutterbeam.credits.errors import (
 from shutterbeam.credits.models import Purchase, Store, TransactionKind
 from shutterbeam.credits.packs import CREDITS_BY_PRODUCT_ID
 from shutterbeam.credits.schemas import CreditGrant, PurchaseSubmission
-from shutterbeam.credits.service import add_ledger_entry, lock_user
+from shutterbeam.credits.service import add_ledger_entry
 from shutterbeam.credits.settings import get_credit_settings
 from shutterbeam.credits.stores import app_store, google_play
 from shutterbeam.credits.stores.verified_purchase import VerifiedPurchase

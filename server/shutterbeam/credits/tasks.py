@@ -8,6 +8,7 @@ from babel.dates import format_date
 from babel.numbers import format_decimal
 from sqlalchemy import select, update
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.accounts.mail import MAIL_TASK_ERRORS, send_account_mail
 from shutterbeam.accounts.models import User
 from shutterbeam.core.database import create_session, get_current_time
@@ -16,7 +17,6 @@ from shutterbeam.credits.errors import InvalidReceiptError
 from shutterbeam.credits.models import Purchase, Store
 from shutterbeam.credits.packs import CREDITS_BY_PRODUCT_ID
 from shutterbeam.credits.purchases import apply_refund, find_purchase
-from shutterbeam.credits.service import lock_user
 from shutterbeam.credits.stores import google_play
 
 logger = logging.getLogger(__name__)

@@ -5,9 +5,11 @@ import httpx
 import pytest
 import time_machine
 
-from shutterbeam.core.database import get_current_time
+from shutterbeam.accounts import service
+from shutterbeam.accounts.passwords import verify_password
+from shutterbeam.core.database import create_session, get_current_time
 from tests.support.account import PASSWORD
-from tests.support.responses import get_error
+from tests.support.responses import create_headers, get_error
 
 NEW_PASSWORD = "a different password"
 
@@ -147,6 +149,50 @@ def test_deletion_page_deletes_the_account_after_mail_confirmation(client, accou
 
     assert "Account deleted" in submit_link_form(client, link).text
     assert account.get("/users/me").status_code == 401
+
+
+def test_unconfirmed_contact_address_cannot_delete_a_social_account(client, browser, inbox):
+    mistyped_email = f"{uuid4().hex}@example.com"
+    headers = create_headers(browser.sign_in("google")["token"])
+    client.put("/users/me", json={"email": mistyped_email}, headers=headers)
+
+    client.post("/account/delete", data={"email": mistyped_email})
+
+    assert inbox.list_subjects(mistyped_email) == ["Confirm your email"]
+
+
+def test_confirmed_address_can_delete_a_social_account(client, browser, inbox):
+    email = f"{uuid4().hex}@example.com"
+    browser.sign_in("google", email=email)
+
+    client.post("/account/delete", data={"email": email})
+
+    assert "Account deleted" in submit_link_form(client, inbox.read_link(email)).text
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "fields"),
+    [
+        ("PUT", "/users/me/password", {"newPassword": "the intruder's password"}),
+        ("PUT", "/users/me", {"email": "intruder@example.com"}),
+        ("POST", "/users/me/delete", {}),
+    ],
+)
+def test_reset_during_a_password_check_refuses_the_old_password(
+    account, reset_link, log_in, monkeypatch, method, path, fields
+):
+    def verify_during_reset(password, password_hash):
+        monkeypatch.setattr(service, "verify_password", verify_password)
+        with create_session() as database:
+            service.reset_password(database, httpx.URL(reset_link).params["token"], NEW_PASSWORD)
+        return verify_password(password, password_hash)
+
+    monkeypatch.setattr(service, "verify_password", verify_during_reset)
+
+    response = account.request(method, path, json={"currentPassword": PASSWORD, **fields})
+
+    assert get_error(response) == (401, "unauthorized")
+    assert log_in(account.email, NEW_PASSWORD).is_success
 
 
 def test_deletion_page_shows_an_invalid_address_as_text(client):

@@ -10,13 +10,14 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from sqlalchemy import func, select
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.accounts.models import User
 from shutterbeam.core.database import create_session
 from shutterbeam.credits.errors import PromoCodeAlreadyUsedError
 from shutterbeam.credits.models import CreditTransaction, Store
 from shutterbeam.credits.promo_codes import redeem_promo_code
 from shutterbeam.credits.purchases import record_purchase
-from shutterbeam.credits.service import charge_photo, lock_user
+from shutterbeam.credits.service import charge_photo
 from shutterbeam.credits.stores.verified_purchase import VerifiedPurchase
 
 PACK_CREDITS = 100

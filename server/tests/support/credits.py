@@ -1,7 +1,8 @@
 from uuid import uuid4
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.core.database import create_session
-from shutterbeam.credits.service import charge_photo, lock_user
+from shutterbeam.credits.service import charge_photo
 
 
 def redeem_code(account, code):
