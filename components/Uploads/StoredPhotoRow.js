@@ -37,7 +37,11 @@ const getWaitReason = (photo, isSending, queueStatus) => {
   if (isOriginalDue) {
     return queueStatus.areOriginalsHeld ? 'originalNeedsWifi' : 'originalDue';
   }
-  return photo.status === 'captured' ? 'noCredits' : 'queued';
+  if (photo.status === 'captured') {
+    return 'noCredits';
+  }
+  const needsWifi = queueStatus.areOriginalsHeld && !photo.canProxy;
+  return needsWifi ? 'needsWifi' : 'queued';
 };
 
 /** A photo that the phone still holds. */

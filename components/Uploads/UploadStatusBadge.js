@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radii, sizes} from '../../constants/theme';
 import {Icon} from '../common';
 
-export const STATUS_APPEARANCES = {
+const STATUS_APPEARANCES = {
   captured: {icon: 'phone-portrait-outline', color: 'warning'},
   queued: {icon: 'time', color: 'warning'},
   uploading: {icon: 'arrow-up', color: 'accent'},

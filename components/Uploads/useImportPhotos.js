@@ -69,5 +69,3 @@ export const useImportPhotos = eventId => {
     ),
   };
 };
-
-export default useImportPhotos;

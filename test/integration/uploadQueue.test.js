@@ -186,6 +186,40 @@ it('signs out on a 401 and keeps the photo', async () => {
   expect(await listOriginals()).toHaveLength(1);
 });
 
+it('continues with the new token when a password change revokes that of an upload', async () => {
+  let passwordChange;
+  const changePassword = async () => {
+    const session = await account.api.put('/users/me/password', {
+      currentPassword: account.password,
+      newPassword: 'a different password',
+    });
+    await phone.authStore.getState().signIn(session);
+  };
+  await launchPhone({
+    wrapUploader: uploadFile => async request => {
+      await (passwordChange ??= changePassword());
+      return uploadFile(request);
+    },
+  });
+  await capture();
+
+  await waitForCounts({ready: 1, stored: 0});
+  expect(phone.authStore.getState().status).toBe('signedIn');
+});
+
+it.each([
+  ['EXIF', {DateTimeOriginal: '9999:12:31 23:59:59'}, null],
+  ['the camera', {}, '1899-12-30T00:00:00Z'],
+])(
+  'delivers a photo with an impossible date from %s',
+  async (source, tags, takenAt) => {
+    await capture({data: await createJpeg({exif: {IFD2: tags}}), takenAt});
+    await waitForCounts({total: 1, waiting: 0, uploading: 0, processing: 0});
+
+    expect(await listServerPhotos()).toMatchObject([{status: 'ready'}]);
+  },
+);
+
 it('moves the photos of a deleted event to another event', async () => {
   const otherEvent = await account.createEvent({name: 'Autumn Fair'});
   const sessionId = await phone.queue.startSession({

@@ -177,3 +177,16 @@ it('holds originals on mobile data once that is switched on in Settings', async 
 
   expect(await screen.findByText(/Original waits for WiFi/)).toBeOnTheScreen();
 });
+
+it('says that a photo waits for WiFi when the phone cannot make its preview', async () => {
+  const {services, setOnline} = await importOffline([
+    {fileName: 'notes.jpg', data: NOT_AN_IMAGE},
+  ]);
+  await navigate('Tabs', {screen: 'Settings'});
+  await press('Originals on WiFi only', 'switch');
+  await press(/Photos on this phone/);
+  await act(async () => services.network.setWifi(false));
+  await setOnline(true);
+
+  expect(await screen.findByText('Waiting for WiFi')).toBeOnTheScreen();
+});

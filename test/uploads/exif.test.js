@@ -26,12 +26,22 @@ it('adds no offset that the camera did not write', async () => {
   expect(captureTime).toBe('2027-01-11T18:30:05');
 });
 
-it('ignores the zero date of an unset clock', async () => {
+it.each(['0000:00:00 00:00:00', '1970:01:01 00:00:05', '9999:12:31 23:59:59'])(
+  'ignores the date %s of an unset clock, as the server does',
+  async DateTimeOriginal => {
+    const {captureTime} = await readTags({DateTimeOriginal});
+
+    expect(captureTime).toBeUndefined();
+  },
+);
+
+it('ignores an impossible offset, as the server does', async () => {
   const {captureTime} = await readTags({
-    DateTimeOriginal: '0000:00:00 00:00:00',
+    DateTimeOriginal: '2027:01:11 18:30:05',
+    OffsetTimeOriginal: '+99:00',
   });
 
-  expect(captureTime).toBeUndefined();
+  expect(captureTime).toBe('2027-01-11T18:30:05');
 });
 
 it('returns no values for a file that is not an image', () => {

@@ -27,7 +27,7 @@ export default class Conditions {
     const previous = this.values;
     if (Object.keys(changes).some(name => changes[name] !== previous[name])) {
       this.values = {...previous, ...changes};
-      this.#onChange(previous);
+      this.#onChange();
     }
   }
 

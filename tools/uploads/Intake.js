@@ -1,3 +1,4 @@
+import {normalizeCameraTime} from './captureTime';
 import {RESERVED_BYTES} from './constants';
 import {UploadError} from './errors';
 
@@ -64,12 +65,11 @@ export default class Intake {
 
   async #commit({takenAt, ...description}) {
     const {storage, photos} = this.#options;
-    const time = takenAt ? new Date(takenAt).getTime() : NaN;
     this.#lastReceivedAt = Math.max(Date.now(), this.#lastReceivedAt + 1);
     try {
       const record = await storage.commitFile({
         ...description,
-        takenAt: Number.isNaN(time) ? null : new Date(time).toISOString(),
+        takenAt: normalizeCameraTime(takenAt),
         receivedAt: this.#lastReceivedAt,
       });
       if (await this.#isAlreadyQueued(record)) {

@@ -1,21 +1,13 @@
 import {parseISO} from 'date-fns';
 
+import {parseJson} from '../parseJson';
 import {DEFAULT_SETTINGS} from './constants';
 import {EXIF_HEAD_BYTES, readExif} from './exif';
 import {createRecord, isFinished} from './photoRecord';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const FILE_KINDS = ['partial', 'originals', 'manifests', 'previews'];
-
-/** Returns undefined for text that is not JSON, so that one bad value blocks no other. */
-const parseJson = text => {
-  try {
-    return JSON.parse(text) ?? undefined;
-  } catch {
-    return undefined;
-  }
-};
 
 const serializeRecord = ({activity, hasPreview, ...storedFields}) =>
   JSON.stringify(storedFields);
@@ -189,6 +181,7 @@ export default class QueueStorage {
     const entries = await this.#storage.multiGet(
       keys.filter(key => key.startsWith(this.#keyPrefix + prefix)),
     );
+    // One unreadable value must not block the others.
     return entries.map(([, text]) => parseJson(text)).filter(Boolean);
   }
 

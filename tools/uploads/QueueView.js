@@ -69,7 +69,7 @@ export default class QueueView {
       recordStatus === 'waiting' ? conditions.waitingStatus : recordStatus;
     if (this.#photosByRecord.get(record)?.status !== status) {
       const {eventId, photoId, fileName, takenAt, byteCount} = record;
-      const {stage, attempts, error, isHalted, isHidden} = record;
+      const {stage, attempts, error, isHalted, isHidden, canProxy} = record;
       this.#photosByRecord.set(record, {
         id,
         eventId,
@@ -83,6 +83,7 @@ export default class QueueView {
         error,
         isHalted,
         isHidden,
+        canProxy,
         canRetry: isRetryable(record),
         isAwaitingRetry: record.activity === 'backoff',
         thumbnailUri: record.hasPreview

@@ -1,8 +1,8 @@
 const isRefusal = error => [403, 404, 422].includes(error.status);
 
 /**
- * Capture sessions that are open, or that the server has yet to hear about. A session's id is made on the phone
- * and its PUT is idempotent, so it can start offline and be sent any number of times.
+ * Capture sessions that are open, or that the server has yet to hear about. A session's id is made
+ * on the phone and its PUT is idempotent, so it can start offline and be sent any number of times.
  */
 export default class SessionOutbox {
   #api;

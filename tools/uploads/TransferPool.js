@@ -107,7 +107,7 @@ export default class TransferPool {
 
   /** Updates the queue's conditions, and resolves to a function that gives the record's changes. */
   async #handleFailure(transfer, error) {
-    const {photos, conditions} = this.#context;
+    const {api, photos, conditions} = this.#context;
     const {id, variant} = transfer.job;
     const hasResponse = !isTransportFailure(error);
     const isOutage =
@@ -119,7 +119,7 @@ export default class TransferPool {
       return () => ({activity: 'backoff'});
     }
     if (error.status === 401) {
-      conditions.update({isAuthorized: false});
+      conditions.update({isAuthorized: api.hasToken()});
     } else if (error.status === 402) {
       conditions.update({isBlockedByCredits: true});
     } else if (error.code === 'event_not_found') {

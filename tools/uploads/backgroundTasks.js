@@ -17,7 +17,7 @@ export const createBackgroundTasks = context => {
   // Any other failure is transient, and the task's next run repeats the request.
   const onError = error => {
     if (error.status === 401) {
-      conditions.update({isAuthorized: false});
+      conditions.update({isAuthorized: api.hasToken()});
     }
   };
   const createTask = (intervalMs, hasWork, run) =>

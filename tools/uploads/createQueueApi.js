@@ -1,11 +1,4 @@
-const parseBody = text => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    // A gateway's error page is not JSON.
-    return text;
-  }
-};
+import {postFile} from '../api/postFile';
 
 /** Multipart values are strings, and an absent value is omitted. */
 const encodeFields = fields =>
@@ -16,26 +9,19 @@ const encodeFields = fields =>
   );
 
 /**
- * @param {object} client The user's client from `createApiClient`. File uploads bypass its
- *   transport but share its token, its 401 handling and its errors.
+ * @param {object} client The user's client from `createApiClient`.
  * @param {import('./types').UploadFile} uploadFile
  * @returns {import('./types').QueueApi}
  */
 export const createQueueApi = (client, uploadFile) => ({
   uploadPhoto: async ({eventId, fields, ...request}) => {
-    const headers = client.getHeaders();
-    const response = await uploadFile({
+    const photo = await postFile(client, uploadFile, {
       ...request,
-      url: client.getUrl(`/events/${eventId}/photos`),
-      headers,
+      route: `/events/${eventId}/photos`,
       fields: encodeFields(fields),
     });
-    const body = parseBody(response.body);
-    const photo = client.handleResponse({...response, body}, headers);
     if (!photo?.id) {
-      throw new Error(
-        `The response with status ${response.status} is not a photo`,
-      );
+      throw new Error('The successful response is not a photo');
     }
     return photo;
   },
@@ -46,6 +32,7 @@ export const createQueueApi = (client, uploadFile) => ({
   setHidden: (photoId, isHidden) =>
     client.put(`/photos/${photoId}`, {isHidden}),
   getBalance: async () => (await client.get('/credits')).balance,
+  hasToken: () => Boolean(client.getHeaders().Authorization),
   checkHealth: () =>
     client.get('/health/live').then(
       () => true,

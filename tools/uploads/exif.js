@@ -1,6 +1,8 @@
 import {isValid, parseISO} from 'date-fns';
 import ExifReader from 'exifreader';
 
+import {isPlausibleYear} from './captureTime';
+
 /** Length of the file's start that is searched for metadata. */
 export const EXIF_HEAD_BYTES = 512 * 1024;
 
@@ -16,6 +18,7 @@ const INCLUDED_TAGS = {
   ],
   icc: true,
 };
+const OFFSET_PATTERN = /^[+-](0\d|1[0-4]):[0-5]\d$/;
 const SRGB_TAG_VALUE = 1;
 /** The DCF standard's mark of an Adobe RGB file without a profile. */
 const ADOBE_RGB_INDEX = 'R03';
@@ -29,16 +32,17 @@ const ADOBE_RGB_INDEX = 'R03';
 
 const getText = tag => String(tag?.value?.[0] ?? '').trim();
 
+/** Must accept what the server accepts, or it would not match a proxy to its original. */
 const parseCaptureTime = tags => {
   const match = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d:\d\d:\d\d)/.exec(
     getText(tags.DateTimeOriginal),
   );
-  if (!match) {
+  if (!match || !isPlausibleYear(Number(match[1]))) {
     return undefined;
   }
   const [, year, month, day, time] = match;
   const fraction = /^\d{1,6}/.exec(getText(tags.SubSecTimeOriginal))?.[0];
-  const offset = /^[+-]\d\d:\d\d$/.exec(getText(tags.OffsetTimeOriginal))?.[0];
+  const offset = OFFSET_PATTERN.exec(getText(tags.OffsetTimeOriginal))?.[0];
   const text = `${year}-${month}-${day}T${time}${fraction ? `.${fraction}` : ''}${offset ?? ''}`;
   return isValid(parseISO(text)) ? text : undefined;
 };

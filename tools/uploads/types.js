@@ -53,6 +53,8 @@
  * @property {(eventId: string, cursor: string) => Promise<object>} getChanges
  * @property {(photoId: string, isHidden: boolean) => Promise<void>} setHidden
  * @property {() => Promise<number>} getBalance
+ * @property {() => boolean} hasToken True after a 401 only if the refused token was already
+ *   replaced, as by a password change.
  * @property {() => Promise<boolean>} checkHealth Never rejects.
  */
 
@@ -84,6 +86,7 @@
  * @property {string | null} error
  * @property {boolean} isHalted
  * @property {boolean} isHidden
+ * @property {boolean} canProxy
  * @property {boolean} canRetry
  * @property {boolean} isAwaitingRetry
  * @property {string | null} thumbnailUri

@@ -62,12 +62,13 @@ export default class FakePhone {
 
   async signIn(userId) {
     const {services, guard, isAlive} = this.process;
+    const api = this.server.createApi(userId, this.device, isAlive);
     this.queue?.stop();
     this.userId = userId;
     this.queue = new UploadQueue({
       ...services,
       userId,
-      api: guard(this.server.createApi(userId, this.device, isAlive)),
+      api: {...guard(api), hasToken: api.hasToken},
       onError: error => this.errors.push(error),
     });
     this.queue.setNetwork(this.network);

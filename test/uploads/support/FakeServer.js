@@ -70,6 +70,8 @@ export default class FakeServer {
         this.#changePhoto(this.#findPhoto(photoId), {isHidden});
       }),
       getBalance: route(() => this.balances.get(userId)),
+      // The client discards a token that gets a 401.
+      hasToken: () => false,
       checkHealth: () => route(() => true)().catch(() => false),
     };
   }
@@ -193,7 +195,6 @@ export default class FakeServer {
       fileName,
       sha256,
       ...original,
-
       status: 'processing',
       error: null,
       isHidden: Boolean(photo.isHidden || fields.isHidden),
