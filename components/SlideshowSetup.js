@@ -10,10 +10,11 @@ import {
   useSlideshowSettings,
 } from '../tools/api/slideshow';
 import {useFocusedQueryOptions} from '../tools/api/useFocusedQueryOptions';
+import {useErrorMessage} from '../tools/i18n/useErrorMessage';
 import {
+  Banner,
   Button,
   Content,
-  ErrorBanner,
   Header,
   QueryState,
   Row,
@@ -29,6 +30,7 @@ import VenueSheet from './SlideshowSetup/VenueSheet';
 const SlideshowSetup = ({navigation, route}) => {
   const {eventId} = route.params;
   const {t} = useTranslation('slideshow');
+  const getErrorMessage = useErrorMessage();
   const isFocused = useIsFocused();
   const options = useFocusedQueryOptions();
   const eventQuery = useEvent(eventId, options);
@@ -43,7 +45,14 @@ const SlideshowSetup = ({navigation, route}) => {
 
   const footer = query.data && (
     <>
-      <ErrorBanner error={error} onRetry={() => save()} />
+      {error && (
+        <Banner
+          title={t('notSaved')}
+          message={getErrorMessage(error)}
+          actionLabel={t('common:actions.retry')}
+          onAction={save}
+        />
+      )}
       <Row>
         <Button
           variant="secondary"
@@ -75,11 +84,7 @@ const SlideshowSetup = ({navigation, route}) => {
           isPaused={!isFocused}
         />
         <Content>
-          <SettingsFields
-            event={event}
-            settings={settings}
-            onChange={save}
-          />
+          <SettingsFields event={event} settings={settings} onChange={save} />
         </Content>
         <VenueSheet
           event={event}

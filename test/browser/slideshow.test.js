@@ -36,8 +36,10 @@ const pressControl = async (page, name) => {
   await getButton(page, name).click();
 };
 
+const getQrCode = page => page.getByAltText('QR code of the gallery');
+
 const decodeQrCode = async page => {
-  const {data, info} = await sharp(await page.screenshot())
+  const {data, info} = await sharp(await getQrCode(page).screenshot())
     .ensureAlpha()
     .raw()
     .toBuffer({resolveWithObject: true});
@@ -148,7 +150,7 @@ describe('the venue screen', () => {
 
     await pressControl(page, 'Show QR code');
 
-    expect(await decodeQrCode(page)).toBeUndefined();
+    expect(await getQrCode(page).isVisible()).toBe(false);
   });
 
   it('stops when the event becomes restricted and it has no token', async () => {

@@ -41,7 +41,7 @@ describe('slideshow setup', () => {
     await screen.findByRole('radio', {name: 'Grid'});
     await app.setOnline(false);
     await press('Grid', 'radio');
-    await screen.findByText('Can’t reach Shutterbeam.');
+    await screen.findByText('Changes not saved');
     return app;
   };
 

@@ -42,8 +42,11 @@ module.exports = async helpers => {
       .getByRole(role, {name: t(key), exact: true})
       .last()
       .click();
-  const waitForSlide = (page, index) =>
-    page.locator('.slide, [data-testid^=slide-]').nth(index).waitFor();
+  const waitForSlides = (page, {template}) =>
+    page
+      .locator('[data-testid^=slide-]:visible')
+      .nth(template === 'grid' ? 4 : 0)
+      .waitFor();
   const showControls = async () => {
     const name = t('slideshow:player.controls');
     await app.getByRole('button', {name, expanded: false}).click();
@@ -57,7 +60,30 @@ module.exports = async helpers => {
   await updateSettings({intervalSec: 30});
   await venue.goto(event.slideshowUrl);
   await capture(venue, 'venue-empty');
+  await app.route(
+    '**/slideshow',
+    async route => {
+      await capture(app, 'setup-loading');
+      await route.abort();
+    },
+    {times: 1},
+  );
+  await app.route('**/slideshow/photos', route => route.abort());
   await navigate(app, 'SlideshowSetup', {eventId: event.id});
+  await app.getByText(t('loadFailed')).waitFor();
+  await capture(app, 'setup-error');
+  await press('actions.retry');
+  await app.getByText(t('slideshow:previewFailed')).waitFor();
+  await capture(app, 'setup-preview-error');
+  await press('slideshow:play');
+  await app.getByText(t('loadFailed')).waitFor();
+  await capture(app, 'player-error');
+  await app.unrouteAll();
+  await press('actions.retry');
+  await app.getByRole('switch').last().waitFor();
+  await capture(app, 'player-empty');
+  await showControls();
+  await press('actions.close');
   await app.getByText(t('slideshow:waiting.title')).waitFor();
   await capture(app, 'setup-empty');
 
@@ -66,11 +92,12 @@ module.exports = async helpers => {
     await updateSettings(look);
     const name = t(`slideshow:templates.${look.template}`);
     await app.getByRole('radio', {name, checked: true}).waitFor();
-    await waitForSlide(app, look.template === 'grid' ? 4 : 0);
+    await waitForSlides(app, look);
     await capture(app, `setup-${look.template}`);
     await capture(venue, `venue-${look.template}`);
     await press('slideshow:play');
     await app.setViewportSize(rotated);
+    await waitForSlides(app, look);
     await capture(app, `player-${look.template}`);
     await showControls();
     await press('actions.close');

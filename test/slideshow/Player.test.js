@@ -221,6 +221,14 @@ describe('the grid', () => {
     expect(fixture.shownIds).toBe('ab');
   });
 
+  it('shows a regraded photo in its own tile', async () => {
+    const fixture = await startPlayer('abc', GRID);
+
+    await fixture.applyChanges({added: 'b'});
+
+    expect([fixture.shownIds, fixture.history]).toEqual(['abc', 'abcb']);
+  });
+
   it('keeps one photo when the template changes', async () => {
     const fixture = await startPlayer('abc', GRID);
 

@@ -79,6 +79,9 @@ export const useSlideshowPhotos = (eventId, {isLive}) => {
         params: {since: list?.revision},
         signal,
       });
+      if (feed.revision === list?.revision) {
+        return list;
+      }
       return {
         revision: feed.revision,
         photos: feed.isSnapshot
@@ -89,5 +92,7 @@ export const useSlideshowPhotos = (eventId, {isLive}) => {
     enabled: isLive,
     refetchInterval: ({state}) => (state.data ? POLL_INTERVAL_MS : false),
     structuralSharing: false,
+    // A poll that finds nothing renders nothing.
+    notifyOnChangeProps: ['data', 'error'],
   });
 };

@@ -68,7 +68,7 @@ export class Player {
   /** `photos` is everything that may be shown, newest first. */
   setPhotos(photos) {
     this.#playlist.setPhotos(photos);
-    const isVisible = slide => this.#playlist.hasPhoto(slide.photo.id);
+    const isVisible = slide => this.#playlist.findPhoto(slide.photo.id);
     const {slides, outgoingSlide} = this.#state;
     const isOutgoingVisible = !outgoingSlide || isVisible(outgoingSlide);
     if (!slides.every(isVisible) || !isOutgoingVisible) {
@@ -92,16 +92,17 @@ export class Player {
     this.#discardFailedLoads(now);
 
     const {tileCount, intervalMs} = this.#options;
-    const shownIds = this.#state.slides.map(slide => slide.photo.id);
+    // A regraded photo is a new object, so it can replace its own slide.
+    const shownPhotos = this.#state.slides.map(slide => slide.photo);
     const dueTime =
-      shownIds.length < tileCount ? now : this.#transitionTime + intervalMs;
+      shownPhotos.length < tileCount ? now : this.#transitionTime + intervalMs;
     const getDueTime = entry =>
       entry.isNew ? dueTime - NEW_PHOTO_LEAD_MS : dueTime;
 
-    const next = now >= this.#retryTime && this.#playlist.findNext(shownIds);
+    const next = now >= this.#retryTime && this.#playlist.findNext(shownPhotos);
     // A slow or absent network must not freeze the screen.
     const isNextLate = now >= dueTime && !this.#loads.get(next)?.isLoaded;
-    const fallback = isNextLate && this.#playlist.findCached(shownIds);
+    const fallback = isNextLate && this.#playlist.findCached(shownPhotos);
     const candidates = [next, fallback].filter(Boolean);
     this.#loadOnly(candidates, now);
 
@@ -130,7 +131,7 @@ export class Player {
 
   #discardFailedLoads(now) {
     for (const [entry, load] of this.#loads) {
-      if (!this.#playlist.hasPhoto(entry.photo.id)) {
+      if (!this.#playlist.findPhoto(entry.photo.id)) {
         this.#loads.delete(entry);
       } else if (now >= load.failureTime) {
         this.#loads.delete(entry);
@@ -165,7 +166,6 @@ export class Player {
     return load;
   }
 
-  /** Fills an empty tile, or else replaces the oldest slide. */
   #showEntry(entry, now) {
     const {photo, image} = this.#loads.get(entry);
     this.#slideCount += 1;
@@ -174,14 +174,24 @@ export class Player {
     this.#transitionTime = now;
 
     const {slides} = this.#state;
-    if (slides.length < this.#options.tileCount) {
-      this.#setState({slides: [...slides, slide], outgoingSlide: null});
-      return;
-    }
-    const [oldest] = [...slides].sort((a, b) => a.key - b.key);
+    const outgoingSlide = this.#chooseOutgoingSlide(photo);
     this.#setState({
-      slides: slides.map(other => (other === oldest ? slide : other)),
-      outgoingSlide: oldest,
+      slides: outgoingSlide
+        ? slides.map(other => (other === outgoingSlide ? slide : other))
+        : [...slides, slide],
+      outgoingSlide,
     });
+  }
+
+  /** Returns the photo's earlier slide, null for an empty tile, or the oldest slide. */
+  #chooseOutgoingSlide(photo) {
+    const {slides} = this.#state;
+    const [oldest] = [...slides].sort(
+      (first, second) => first.key - second.key,
+    );
+    return (
+      slides.find(slide => slide.photo.id === photo.id) ??
+      (slides.length < this.#options.tileCount ? null : oldest)
+    );
   }
 }

@@ -42,19 +42,19 @@ export class Playlist {
       .concat(keptEntries);
   }
 
-  hasPhoto(photoId) {
-    return Boolean(this.#queue?.some(entry => entry.photo.id === photoId));
+  findPhoto(photoId) {
+    return this.#queue?.find(entry => entry.photo.id === photoId)?.photo;
   }
 
   /** @returns {Entry | undefined} */
-  findNext(excludedIds) {
-    return this.#queue?.find(entry => !excludedIds.includes(entry.photo.id));
+  findNext(excludedPhotos) {
+    return this.#queue?.find(entry => !excludedPhotos.includes(entry.photo));
   }
 
   /** Returns the next entry that is likely to load without a network. */
-  findCached(excludedIds) {
+  findCached(excludedPhotos) {
     return this.#queue?.find(
-      entry => entry.isCached && !excludedIds.includes(entry.photo.id),
+      entry => entry.isCached && !excludedPhotos.includes(entry.photo),
     );
   }
 

@@ -81,7 +81,7 @@
 }
 
 .has-qr.has-long-name .panel h1 {
-  font-size: 1.15em;
+  font-size: max(0.6875rem, 3vmin);
 }
 
 .qr-code {
