@@ -14,7 +14,7 @@ const ReviewTabs = ({event, tab, onTabChange}) => {
   const requests = useRemovalRequests(event.id, useFocusedQueryOptions());
   const counts = {photos: queue.waitingCount, requests: requests.items.length};
 
-  useUnsavedChangesGuard(queue.hasUnsavedChanges);
+  useUnsavedChangesGuard(queue.failedChanges.length > 0);
 
   const tabs = Object.entries(counts).map(([key, count]) => ({
     key,

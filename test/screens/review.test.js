@@ -170,10 +170,24 @@ describe('a photo that awaits review', () => {
     const {setOnline} = await openReview();
     await setOnline(false);
     await press('Approve');
+    await screen.findByText('1 decision not saved');
 
     await press('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('reports a decision that fails after the screen has closed', async () => {
+    const {setOnline} = await openReview();
+    await setOnline(false);
+
+    // Both presses precede the failure of the request.
+    fireEvent.press(screen.getByRole('button', {name: 'Approve'}));
+    fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+
+    expect(
+      await screen.findByText('Your decision on A.JPG wasn’t saved.'),
+    ).toBeOnTheScreen();
   });
 
   it('is not published by Approve all while its hiding is unsaved', async () => {
