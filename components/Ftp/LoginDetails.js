@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner, ListGroup, ListRow, SectionLabel} from '../common';
 import {useFtpPassword} from '../../tools/api/ftp';
+import {Banner, ListGroup, ListRow, SectionLabel} from '../common';
 import FieldRow from './FieldRow';
 import PasswordRow from './PasswordRow';
 import Refusals from './Refusals';

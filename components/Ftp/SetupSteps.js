@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Brand} from '../../modules/camera-link/src';
-import {SectionLabel, SegmentedControl, Text} from '../common';
-import NumberedSteps from '../common/NumberedSteps';
+import {NumberedSteps, SectionLabel, SegmentedControl, Text} from '../common';
 
 const SetupSteps = () => {
   const {t} = useTranslation('ftp');

@@ -100,7 +100,6 @@ class CameraHandler(TLS_FTPHandler):  # type: ignore[misc]
 
     login: Login
     transfer: Transfer | None = None
-    status_check: Any = None
     # Set by the server's thread.
     is_revoked = False
 
@@ -134,10 +133,9 @@ class CameraHandler(TLS_FTPHandler):  # type: ignore[misc]
             super().respond(resp, **options)
 
     def on_login(self, username: str) -> None:
-        self.server.connections.add(self)
-        self.status_check = self.status_check or self.ioloop.call_every(
-            STATUS_CHECK_INTERVAL_SECONDS, self.check_status, _errback=self.handle_error
-        )
+        if self not in self.server.connections:
+            self.server.connections.add(self)
+            self.schedule_status_check()
 
     def on_file_received(self, file: str) -> None:
         transfer = self.data_channel.file_obj
@@ -167,8 +165,6 @@ class CameraHandler(TLS_FTPHandler):  # type: ignore[misc]
     def on_disconnect(self) -> None:
         self.close_transfer()
         self.server.connections.discard(self)
-        if self.status_check:
-            self.status_check.cancel()
 
     def log_exception(self, instance: object) -> None:
         # The default message has the client's address and the username.
@@ -177,6 +173,11 @@ class CameraHandler(TLS_FTPHandler):  # type: ignore[misc]
     def is_receiving(self) -> bool:
         return bool(self.data_channel and self.data_channel.receive)
 
+    def schedule_status_check(self) -> None:
+        self.ioloop.call_later(
+            STATUS_CHECK_INTERVAL_SECONDS, self.check_status, _errback=self.handle_error
+        )
+
     def check_status(self) -> None:
         if not self.connected:
             return
@@ -184,6 +185,8 @@ class CameraHandler(TLS_FTPHandler):  # type: ignore[misc]
             self.disconnect("421 The login was changed or deleted in the app.")
         elif self.server.stop_event.is_set() and self.transfer is None:
             self.disconnect("421 Shutterbeam is restarting. Connect again in a moment.")
+        else:
+            self.schedule_status_check()
 
     def disconnect(self, reply: str) -> None:
         self.respond(reply)

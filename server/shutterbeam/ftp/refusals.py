@@ -21,9 +21,12 @@ MAX_REFUSALS_PER_EVENT = 5000
 
 
 def record_refusal(database: Session, event: Event, file_name: str, reason: RefusalReason) -> None:
+    is_notified = is_already_notified(database, event.id, file_name, reason)
+    # The spool reports a waiting file at every retry, which must not lock the user's row.
+    if is_notified and reason == RefusalReason.WAITING_FOR_CREDITS:
+        return
     lock_user(database, event.owner_id)
     lock_event(database, event.id)
-    is_notified = is_already_notified(database, event.id, file_name, reason)
     delete_file_refusal(database, event.id, file_name)
     database.add(FtpRefusal(event_id=event.id, file_name=file_name, reason=reason))
     oldest_ids = (
