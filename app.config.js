@@ -1,11 +1,45 @@
-const {AndroidConfig, withGradleProperties} = require('expo/config-plugins');
-
 const photoUsageDescriptions = require('./locales/photoUsageDescriptions.json');
 const {version} = require('./package.json');
 
 const APP_ID = 'app.shutterbeam';
+const ACCENT_COLOR = '#00A0E9';
 const BACKGROUND_COLOR = '#010914';
 const DEVELOPMENT_API_URL = 'http://127.0.0.1:8000';
+
+// Libraries declare these for features that the app does not use.
+const BLOCKED_PERMISSIONS = [
+  'android.permission.CAMERA',
+  'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_SETTINGS',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+// The store declarations in docs/release.md must match this list.
+const COLLECTED_DATA_TYPES = [
+  'CrashData',
+  'DeviceID',
+  'EmailAddress',
+  'Name',
+  'OtherDiagnosticData',
+  'OtherUserContent',
+  'PhotosorVideos',
+  'PurchaseHistory',
+  'UserID',
+];
+
+const describeCollectedData = dataType => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: [
+    'NSPrivacyCollectedDataTypePurposeAppFunctionality',
+  ],
+});
 
 const getApiBaseUrl = () => {
   const url = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '');
@@ -17,18 +51,6 @@ const getApiBaseUrl = () => {
   }
   return url || DEVELOPMENT_API_URL;
 };
-
-// AsyncStorage, which holds the upload queue, is limited to 6 MB on Android.
-const withLargerStorage = config =>
-  withGradleProperties(config, gradleConfig => {
-    gradleConfig.modResults =
-      AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-        gradleConfig.modResults,
-        'AsyncStorage_db_size_in_MB',
-        '200',
-      );
-    return gradleConfig;
-  });
 
 module.exports = () => ({
   name: 'Shutterbeam',
@@ -53,6 +75,12 @@ module.exports = () => ({
     requireFullScreen: true,
     infoPlist: photoUsageDescriptions.en,
     config: {usesNonExemptEncryption: false},
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map(
+        describeCollectedData,
+      ),
+    },
   },
   android: {
     package: APP_ID,
@@ -63,11 +91,16 @@ module.exports = () => ({
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
-    // The system photo picker needs no permission to read the library.
-    blockedPermissions: ['android.permission.READ_MEDIA_VISUAL_USER_SELECTED'],
+    blockedPermissions: BLOCKED_PERMISSIONS,
   },
   plugins: [
     './modules/camera-link/app.plugin.js',
+    './plugins/withBackgroundOnBack.js',
+    './plugins/withLargerStorage.js',
+    './plugins/withoutPushEntitlement.js',
+    // The iOS 27 SDK requires the scene lifecycle.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
+    ['expo-notifications', {icon: './assets/logo.png', color: ACCENT_COLOR}],
     'expo-font',
     'expo-iap',
     'expo-image',
@@ -85,7 +118,6 @@ module.exports = () => ({
         backgroundColor: BACKGROUND_COLOR,
       },
     ],
-    withLargerStorage,
   ],
   extra: {apiBaseUrl: getApiBaseUrl()},
 });

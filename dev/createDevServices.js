@@ -1,7 +1,7 @@
-import Constants from 'expo-constants';
 import {Platform} from 'react-native';
 
 import {combineServices} from '../tools/services/combineServices';
+import {getApiBaseUrl} from '../tools/services/getApiBaseUrl';
 import {createAccountServices} from './services/account';
 import {createCameraServices} from './services/camera';
 import {createNotificationsServices} from './services/notifications';
@@ -27,7 +27,7 @@ export const createDevServices = () => {
   const {createPlatformServices, createMediaServices, createUploadsServices} =
     Platform.OS === 'web' ? loadBrowserFactories() : loadDeviceFactories();
 
-  return combineServices({apiBaseUrl: Constants.expoConfig.extra.apiBaseUrl}, [
+  return combineServices({apiBaseUrl: getApiBaseUrl()}, [
     createPlatformServices,
     createMediaServices,
     createCameraServices,

@@ -1,5 +1,5 @@
 /**
- * Checks the native code of modules/camera-link as far as is possible without the platform SDKs:
+ * Checks the native code in modules/ as far as is possible without the platform SDKs:
  * the projects that prebuild generates, autolinking, ktlint and the Swift syntax. It compiles
  * nothing. `ktlint` must be on PATH.
  */
@@ -26,17 +26,21 @@ const LINKED_ENTRIES = [
   'locales',
   'modules',
   'node_modules',
+  'plugins',
 ];
-const REQUIRED_PERMISSIONS = [
+const EXPECTED_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
+  'BILLING',
   'CHANGE_NETWORK_STATE',
   'CHANGE_WIFI_MULTICAST_STATE',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_CONNECTED_DEVICE',
   'INTERNET',
+  'READ_EXTERNAL_STORAGE',
   'VIBRATE',
   'WAKE_LOCK',
+  'WRITE_EXTERNAL_STORAGE',
 ];
 const USB_ATTACHED_ACTION = 'android.hardware.usb.action.USB_DEVICE_ATTACHED';
 const LOCAL_NETWORK_PERMISSION_API_LEVEL = 37;
@@ -66,26 +70,24 @@ const generateNativeProjects = projectDirectory => {
   runPackageCommand('expo', ['prebuild', '--no-install'], projectDirectory);
 };
 
-const resolveAutolinking = platform =>
+const resolveAutolinking = (platform, name = 'camera-link') =>
   JSON.parse(
     runPackageCommand('expo-modules-autolinking', [
       'resolve',
       '--json',
       `--platform=${platform}`,
     ]),
-  ).modules.find(({packageName}) => packageName === 'camera-link');
+  ).modules.find(({packageName}) => packageName === name);
 
 describe('prebuild', () => {
   const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'prebuild-'));
   const iosDirectory = path.join(projectDirectory, 'ios/Shutterbeam');
   let manifest;
 
-  const hasPermission = name =>
-    manifest.manifest['uses-permission'].some(
-      ({$: attributes}) =>
-        attributes['android:name'] === `android.permission.${name}` &&
-        attributes['tools:node'] !== 'remove',
-    );
+  const listPermissions = () =>
+    manifest.manifest['uses-permission']
+      .filter(({$: attributes}) => attributes['tools:node'] !== 'remove')
+      .map(({$: attributes}) => attributes['android:name'].split('.').pop());
 
   before(async () => {
     generateNativeProjects(projectDirectory);
@@ -96,10 +98,34 @@ describe('prebuild', () => {
 
   after(() => fs.rmSync(projectDirectory, {recursive: true}));
 
-  it('declares the Android permissions of the sockets and the service', () => {
-    assert.deepEqual(
-      REQUIRED_PERMISSIONS.filter(name => !hasPermission(name)),
-      [],
+  it('declares exactly the expected Android permissions', () => {
+    assert.deepEqual(listPermissions().sort(), EXPECTED_PERMISSIONS);
+  });
+
+  it('allows no cleartext traffic in an Android release', () => {
+    const application =
+      AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+    assert.equal(application.$['android:usesCleartextTraffic'], undefined);
+  });
+
+  it('raises the size limit of AsyncStorage', () => {
+    assert.match(
+      readText(projectDirectory, 'android/gradle.properties'),
+      /^AsyncStorage_db_size_in_MB=200$/m,
+    );
+  });
+
+  it('requests no push entitlement', () => {
+    assert.doesNotMatch(
+      readText(iosDirectory, 'Shutterbeam.entitlements'),
+      /aps-environment/,
+    );
+  });
+
+  it('adopts the scene lifecycle', () => {
+    assert.match(
+      readText(iosDirectory, 'Info.plist'),
+      /UIApplicationSceneManifest/,
     );
   });
 
@@ -113,7 +139,7 @@ describe('prebuild', () => {
         'node_modules/react-native/gradle/libs.versions.toml',
       ).match(/^targetSdk = "(\d+)"/m);
     assert.equal(
-      hasPermission('ACCESS_LOCAL_NETWORK'),
+      listPermissions().includes('ACCESS_LOCAL_NETWORK'),
       Number(targetApiLevel) >= LOCAL_NETWORK_PERMISSION_API_LEVEL,
     );
   });
@@ -188,6 +214,14 @@ describe('autolinking', () => {
       moduleConfig.apple.modules,
     );
   });
+
+  it('links the backup exclusion', () => {
+    const {appDelegateSubscribers} = resolveAutolinking(
+      'apple',
+      'backup-exclusion',
+    );
+    assert.deepEqual(appDelegateSubscribers, ['BackupExclusionSubscriber']);
+  });
 });
 
 describe('sources', () => {
@@ -201,10 +235,10 @@ describe('sources', () => {
   it('has Swift that parses', () => {
     registerDynamicLanguage({swift});
     const errors = fs
-      .readdirSync(path.join(MODULE_DIRECTORY, 'ios'))
+      .readdirSync(path.join(ROOT_DIRECTORY, 'modules'), {recursive: true})
       .filter(fileName => fileName.endsWith('.swift'))
       .flatMap(fileName =>
-        parse('swift', readText(MODULE_DIRECTORY, 'ios', fileName))
+        parse('swift', readText(ROOT_DIRECTORY, 'modules', fileName))
           .root()
           .findAll({rule: {kind: 'ERROR'}})
           .map(node => `${fileName}:${node.range().start.line + 1}`),
