@@ -94,8 +94,11 @@ export const createFixture = async (
     states: [],
 
     /** Replaces the link with a new one on the same storage, as a new app process has. */
-    createLink: () => {
-      const link = createCameraLink(platform, {...TEST_TIMING, ...timing});
+    createLink: platformOverrides => {
+      const link = createCameraLink(
+        {...platform, ...platformOverrides},
+        {...TEST_TIMING, ...timing},
+      );
       link.onState(state => fixture.states.push(state));
       cleanups.push(link.disconnect);
       fixture.link = link;
