@@ -2,6 +2,7 @@ const {transformIgnorePatterns} = require('jest-expo/jest-preset');
 
 const screenTests =
   '<rootDir>/test/(acceptance|screens)/.*(?<!\\.browser)\\.test\\.js$';
+const deviceTests = '<rootDir>/test/deviceServices/';
 const serverTests = [
   '<rootDir>/test/(browser|integration)/.*\\.test\\.js$',
   '<rootDir>/test/.*\\.browser\\.test\\.js$',
@@ -24,8 +25,15 @@ module.exports = {
     {
       ...common,
       displayName: 'node',
-      testPathIgnorePatterns: [screenTests, ...serverTests],
+      testPathIgnorePatterns: [deviceTests, screenTests, ...serverTests],
     },
+    ...['android', 'ios'].map(platform => ({
+      ...common,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: [`${deviceTests}*.test.js`],
+      setupFilesAfterEnv: [`${deviceTests}nativeModules.js`],
+    })),
     {
       ...common,
       ...withServer,

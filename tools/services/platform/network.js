@@ -9,23 +9,35 @@ export const createNetwork = apiBaseUrl => {
   let isOnline = true;
   let isWifi = false;
 
-  NetInfo.configure({
-    reachabilityUrl: `${apiBaseUrl}/health/live`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.status === 204,
-    reachabilityLongTimeout: 30_000,
-    useNativeReachability: false,
-  });
-  NetInfo.addEventListener(state => {
-    // isInternetReachable is null while a probe is in progress.
-    const isNowOnline = state.isInternetReachable ?? isOnline;
-    const isNowWifi = state.type === 'wifi' || state.type === 'ethernet';
+  const updateState = (isNowOnline, isNowWifi) => {
     if (isNowOnline !== isOnline || isNowWifi !== isWifi) {
       isOnline = isNowOnline;
       isWifi = isNowWifi;
       listeners.forEach(listener => listener(isOnline));
     }
+  };
+
+  // On Android, NetInfo overwrites isInternetReachable with the system's own
+  // value at each native event, and does not report an unchanged probe result.
+  const handleProbeResponse = async ({status}) => {
+    updateState(status === 204, isWifi);
+    return isOnline;
+  };
+
+  NetInfo.configure({
+    reachabilityUrl: `${apiBaseUrl}/health/live`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: handleProbeResponse,
+    reachabilityLongTimeout: 30_000,
+    useNativeReachability: false,
   });
+  NetInfo.addEventListener(({isInternetReachable, type}) =>
+    updateState(
+      // Only a response from the API sets isOnline to true.
+      isOnline && isInternetReachable !== false,
+      type === 'wifi' || type === 'ethernet',
+    ),
+  );
 
   return {
     isOnline: () => isOnline,

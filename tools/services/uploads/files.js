@@ -3,10 +3,30 @@ import {Directory, File, FileMode, Paths} from 'expo-file-system';
 
 import {formatHex} from '../../uploads/formatHex';
 
+export const READ_CHUNK_BYTES = 1024 * 1024;
+
 /** The document directory's location changes between iOS app updates, so paths stay relative. */
 export const getFile = path => new File(Paths.document, path);
 
 const getDirectory = path => new Directory(Paths.document, path);
+
+/** Reads in chunks, because Android copies each read through the Java heap, which a large photo can exceed. */
+const readRange = (path, offset, maxByteCount) => {
+  const handle = getFile(path).open(FileMode.ReadOnly);
+  try {
+    const bytes = new Uint8Array(
+      Math.max(0, Math.min(maxByteCount, handle.size - offset)),
+    );
+    handle.offset = offset;
+    for (let index = 0; index < bytes.length; index += READ_CHUNK_BYTES) {
+      const chunkSize = Math.min(READ_CHUNK_BYTES, bytes.length - index);
+      bytes.set(handle.readBytes(chunkSize), index);
+    }
+    return bytes;
+  } finally {
+    handle.close();
+  }
+};
 
 /** @type {import('../../uploads/types').Files} */
 export const files = {
@@ -48,21 +68,13 @@ export const files = {
     return file.exists ? file.text() : null;
   },
 
-  readRange: async (path, offset, byteCount) => {
-    const handle = getFile(path).open(FileMode.ReadOnly);
-    try {
-      const availableCount = handle.size - offset;
-      handle.offset = offset;
-      return handle.readBytes(Math.min(byteCount, availableCount));
-    } finally {
-      handle.close();
-    }
-  },
+  readRange: async (path, offset, byteCount) =>
+    readRange(path, offset, byteCount),
 
-  hash: async path => {
-    const bytes = await getFile(path).bytes();
-    return formatHex(await digest(CryptoDigestAlgorithm.SHA256, bytes));
-  },
+  hash: async path =>
+    formatHex(
+      await digest(CryptoDigestAlgorithm.SHA256, readRange(path, 0, Infinity)),
+    ),
 
   move: (sourcePath, targetPath) =>
     getFile(sourcePath).move(getFile(targetPath), {overwrite: true}),
