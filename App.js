@@ -13,6 +13,7 @@ import Navigation from './components/Navigation';
 import {bundledFonts} from './constants/fonts';
 import {colors} from './constants/theme';
 import ApiProvider from './tools/api/ApiProvider';
+import {useFtpPasswordCleanup} from './tools/ftp/useFtpPasswordStore';
 import LanguageProvider from './tools/i18n/LanguageProvider';
 import ServicesProvider from './tools/services/ServicesProvider';
 import AuthProvider, {useAuth} from './tools/stores/AuthProvider';
@@ -39,6 +40,7 @@ const SignedInApp = () => (
 // The key discards every cache and store when the user changes.
 const UserScope = () => {
   const userId = useAuth(state => state.user?.id);
+  useFtpPasswordCleanup();
 
   useEffect(() => {
     SplashScreen.hide();
