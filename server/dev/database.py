@@ -6,11 +6,13 @@ from contextlib import contextmanager
 from pathlib import Path
 from uuid import uuid4
 
+from alembic import command
+from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import Connection, NullPool, make_url, text
 
+from dev.processes import SERVER_DIRECTORY
 from shutterbeam.core.database import create_database_engine
-from shutterbeam.models import metadata
 
 DEFAULT_DATABASE_URL = "postgresql:///shutterbeam_dev"
 # Linux distributions put PostgreSQL's socket here, while conda-forge's libpq looks in /tmp.
@@ -48,7 +50,10 @@ def prepare_database(database_url: str) -> None:
         )
         if not exists:
             connection.exec_driver_sql(f"CREATE DATABASE {quote_database_name(database_url)}")
-    metadata.create_all(create_database_engine(database_url, poolclass=NullPool))
+    configuration = Config(
+        toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
+    )
+    command.upgrade(configuration, "head")
 
 
 @contextmanager
