@@ -8,6 +8,8 @@ import {INITIAL_STATE} from '../../../../../tools/slideshow/Player';
 import {cloneTemplate} from '../common/dom';
 import {t} from '../common/page';
 
+const BACKDROP_SIZE = 48;
+
 export const setStyles = (element, properties) => {
   for (const [name, value] of Object.entries(properties)) {
     element.style.setProperty(name, value);
@@ -22,16 +24,25 @@ export const loadImage = async photo => {
   return image;
 };
 
+/** A small stretched copy, because a CSS blur is computed again for every frame. */
+const createBackdrop = image => {
+  const canvas = Object.assign(document.createElement('canvas'), {
+    className: 'backdrop',
+    width: BACKDROP_SIZE,
+    height: BACKDROP_SIZE,
+  });
+  const context = canvas.getContext('2d');
+  context.filter = 'blur(2px)';
+  context.drawImage(image, 0, 0, BACKDROP_SIZE, BACKDROP_SIZE);
+  return canvas;
+};
+
 const createSlideElement = ({photo, image, isNew}) => {
   const element = cloneTemplate('slide-template');
   element.dataset.photoId = photo.id;
   element.querySelector('.new-badge').hidden = !isNew;
-  const backdrop = Object.assign(image.cloneNode(), {
-    className: 'backdrop',
-    alt: '',
-  });
   Object.assign(image, {className: 'photo', alt: t('slideshow.photo')});
-  element.prepend(backdrop, image);
+  element.prepend(createBackdrop(image), image);
   return element;
 };
 

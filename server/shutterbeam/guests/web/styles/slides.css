@@ -12,7 +12,7 @@
   opacity: 0;
 }
 
-.slide img {
+.slide :is(.photo, .backdrop) {
   position: absolute;
   width: 100%;
   height: 100%;
@@ -30,7 +30,6 @@
 [data-template='ken-burns'] .backdrop {
   display: block;
   opacity: 0.55;
-  filter: blur(4vmin);
   transform: scale(1.2);
 }
 
