@@ -3,6 +3,7 @@ x-process: &process
   build: .
   image: shutterbeam
   env_file: .env
+  init: true
   restart: unless-stopped
   stop_grace_period: 60s
   depends_on:
@@ -22,13 +23,27 @@ services:
     command: >
       uvicorn --factory shutterbeam.main:create_app --host 0.0.0.0 --port 8000 --workers 2
       --forwarded-allow-ips '*' --ws-per-message-deflate false --ws-max-size 4096
-      --timeout-graceful-shutdown 50
+      --timeout-keep-alive 130 --timeout-graceful-shutdown 50
+    # Each guest holds a socket.
+    ulimits:
+      nofile: 65536
+    healthcheck:
+      test:
+        - CMD
+        - /opt/conda/bin/python
+        - -c
+        - from urllib.request import urlopen; urlopen('http://127.0.0.1:8000/health/live')
     ports:
       - 127.0.0.1:8000:8000
 
   live-worker:
     <<: *process
     command: celery --app shutterbeam.worker worker --queues live
+
+  faces-worker:
+    <<: *process
+    command: celery --app shutterbeam.worker worker --queues faces --concurrency 2
+    cpu_shares: 512
 
   bulk-worker:
     <<: *process

@@ -120,6 +120,7 @@ class Stack:
             ),
             "api": self.create_api_command("dev.main:create_dev_app", self.ports.api),
             "live_worker": [*worker, "--queues", "live", "--concurrency", "2"],
+            "faces_worker": [*worker, "--queues", "faces", "--concurrency", "1"],
             "bulk_worker": ["nice", "-n", "19", *worker, "--queues", "bulk", "--concurrency", "1"],
             "delivery_worker": [
                 *worker,

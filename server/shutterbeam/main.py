@@ -13,6 +13,7 @@ from shutterbeam.accounts.routes import router as accounts_router
 from shutterbeam.branding.routes import router as branding_router
 from shutterbeam.capture_sessions.routes import router as capture_sessions_router
 from shutterbeam.core.body_limit import BodyLimitMiddleware
+from shutterbeam.core.cache_control import NoStoreMiddleware
 from shutterbeam.core.error_handlers import add_error_handlers
 from shutterbeam.core.errors import InvalidRequestError, describe_errors
 from shutterbeam.core.health import router as health_router
@@ -31,6 +32,8 @@ from shutterbeam.startup import prepare_process
 from shutterbeam.statistics.routes import router as statistics_router
 
 ROUTERS = [
+    # Routes are tried in order, and most requests are guests' thumbnails.
+    guests_router,
     health_router,
     accounts_router,
     credits_router,
@@ -44,9 +47,9 @@ ROUTERS = [
     faces_router,
     ftp_router,
     line_router,
-    guests_router,
     statistics_router,
 ]
+FREQUENT_ROUTE_NAMES = {"check_liveness", "get_guest_image"}
 
 # A request that holds a database connection needs another thread to finish. With anyio's default
 # of 40, requests that wait for a connection can occupy every thread and deadlock the process.
@@ -78,7 +81,8 @@ def create_app() -> FastAPI:
         compresslevel=5,
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "image/heic"),
     )
-    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(NoStoreMiddleware)
+    app.add_middleware(RequestLogMiddleware, frequent_route_names=FREQUENT_ROUTE_NAMES)
     for router in ROUTERS:
         app.include_router(router)
     return app

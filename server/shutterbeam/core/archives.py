@@ -72,5 +72,5 @@ def create_archive_response(file_name: str, entries: Iterable[ArchiveEntry]) -> 
     return StreamingResponse(
         stream_archive(entries),
         media_type="application/zip",
-        headers={**create_attachment_header(file_name), "Cache-Control": "no-store"},
+        headers=create_attachment_header(file_name),
     )

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 from sqlalchemy import select
 
 from shutterbeam.core.database import Database
@@ -13,8 +13,8 @@ router = APIRouter(prefix="/health", tags=["health"])
 # NetInfo, in the app, checks reachability with HEAD.
 @router.head("/live", status_code=204, include_in_schema=False)
 @router.get("/live", status_code=204)
-async def check_liveness(response: Response) -> None:
-    response.headers["Cache-Control"] = "no-store"
+async def check_liveness() -> None:
+    pass
 
 
 @router.get("/ready", status_code=204, responses=describe_errors(ServiceUnavailableError))

@@ -2,6 +2,7 @@
 
 import logging
 import time
+from http import HTTPStatus
 from uuid import uuid4
 
 import structlog
@@ -44,10 +45,14 @@ def configure_logging() -> None:
 
 
 class RequestLogMiddleware:
-    """Gives each request an id, and logs its route pattern, never its URL."""
+    """Gives each request an id, and logs its route pattern, never its URL.
 
-    def __init__(self, app: ASGIApp) -> None:
+    Requests to the routes in `frequent_route_names` are logged only when they fail.
+    """
+
+    def __init__(self, app: ASGIApp, frequent_route_names: set[str]) -> None:
         self.app = app
+        self.frequent_route_names = frequent_route_names
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -68,10 +73,17 @@ class RequestLogMiddleware:
         try:
             await self.app(scope, receive, send_with_request_id)
         finally:
-            fields = {
-                "method": scope["method"],
-                "route": getattr(scope.get("route"), "path", None),
-                "status": status,
-                "duration_ms": round((time.perf_counter() - start_time) * 1000, 1),
-            }
-            logger.info("request", extra=fields)
+            self.log_request(scope, status, time.perf_counter() - start_time)
+
+    def log_request(self, scope: Scope, status: int, duration_seconds: float) -> None:
+        route = scope.get("route")
+        is_frequent = getattr(route, "name", None) in self.frequent_route_names
+        if is_frequent and HTTPStatus(status).is_success:
+            return
+        fields = {
+            "method": scope["method"],
+            "route": getattr(route, "path", None),
+            "status": status,
+            "duration_ms": round(duration_seconds * 1000, 1),
+        }
+        logger.info("request", extra=fields)

@@ -15,11 +15,13 @@ from shutterbeam.core.settings import get_settings
 logger = logging.getLogger(__name__)
 
 LIVE_QUEUE = "live"
+# Indexing a photo takes longer than grading it, so the next photo must not wait behind it.
+FACES_QUEUE = "faces"
 # A separate low-priority worker consumes this queue, so its tasks never delay a live photo.
 BULK_QUEUE = "bulk"
 # Calls to LINE wait on the network, so a worker with a thread pool consumes them.
 DELIVERY_QUEUE = "delivery"
-QUEUES = (LIVE_QUEUE, BULK_QUEUE, DELIVERY_QUEUE)
+QUEUES = (LIVE_QUEUE, FACES_QUEUE, BULK_QUEUE, DELIVERY_QUEUE)
 
 # A task that runs longer has its process killed, so that a file which hangs a decoder frees it.
 DEFAULT_TIME_LIMIT_SECONDS = 5 * 60

@@ -14,7 +14,7 @@ from shutterbeam.core.errors import ApiError
 from shutterbeam.core.live import publish_event_change
 from shutterbeam.core.outages import OUTAGE_ERRORS
 from shutterbeam.core.storage import read_object, write_object
-from shutterbeam.core.tasks import enqueue_task
+from shutterbeam.core.tasks import FACES_QUEUE, enqueue_task
 from shutterbeam.credits.service import charge_photo, lock_user
 from shutterbeam.events.models import Event
 from shutterbeam.events.service import lock_event
@@ -105,7 +105,7 @@ def finish_render(claimed: Photo, error_code: str | None) -> None:
     publish_event_change(event.id, "photos")
     if is_first_render and photo.status == PhotoStatus.READY:
         if event.face_search_enabled:
-            enqueue_task("faces.index_photo", photo.id)
+            enqueue_task("faces.index_photo", photo.id, queue=FACES_QUEUE)
         if photo.needs_render:
             enqueue_regrade(event.id)
 

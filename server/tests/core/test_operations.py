@@ -22,13 +22,35 @@ def test_readiness_succeeds_when_all_dependencies_respond(client):
 
 
 def test_request_log_has_the_id_of_the_response(client, read_last_log_entry):
-    response = client.get("/health/live")
+    response = client.get("/health/ready")
     assert read_last_log_entry()["request_id"] == response.headers["X-Request-Id"]
 
 
 def test_request_log_omits_the_share_slug(client, event, read_last_log_entry):
     client.get(f"{event['shareUrl']}/photos")
     assert read_last_log_entry()["route"] == "/e/{slug}/photos"
+
+
+def test_thumbnail_is_logged_only_when_it_fails(account, event, caplog):
+    photo = account.add_photo(event)
+    url = f"{event['shareUrl']}/photos/{photo['id']}/thumbnail"
+    caplog.set_level(logging.INFO, "shutterbeam.requests")
+    account.get(url)
+    account.delete(f"/photos/{photo['id']}")
+    account.get(url)
+    statuses = [record.status for record in caplog.records if record.name == "shutterbeam.requests"]
+    assert statuses == [204, 404]
+
+
+@pytest.mark.parametrize("path", ["/events", "/health/live", "/unknown"])
+def test_response_is_not_cacheable_by_default(account, path):
+    assert account.get(path).headers["Cache-Control"] == "no-store"
+
+
+def test_versioned_thumbnail_stays_cacheable(account, event):
+    photo = account.add_photo(event)
+    response = account.get(f"/photos/{photo['id']}/thumbnail", params={"v": photo["version"]})
+    assert response.headers["Cache-Control"] == "private, max-age=31536000"
 
 
 def test_oversized_json_body_returns_413(account):
