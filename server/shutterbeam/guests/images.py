@@ -36,8 +36,8 @@ class CoverSize:
 
 # The cover decides how soon the page looks loaded, so it is a lighter copy of `graded`.
 COVER_SIZES = {
-    ImageName.COVER_SMALL: CoverSize(1200, 90_000),
-    ImageName.COVER_LARGE: CoverSize(1800, 160_000),
+    ImageName.COVER_SMALL: CoverSize(1200, 75_000),
+    ImageName.COVER_LARGE: CoverSize(1800, 125_000),
 }
 
 
