@@ -1,5 +1,4 @@
 import {createAccount} from '../support/api';
-import {launchBrowser} from '../support/browser';
 import {
   allowLineLogin,
   createLineEvent,
@@ -10,26 +9,16 @@ import {
   BUNDLE_TIMEOUT_MS,
   navigatePreview,
   openPreview,
-  startPreview,
 } from '../support/preview';
+import {setUpPreviewBrowser} from '../support/previewBrowser';
 import {waitUntil} from '../support/waitUntil';
 
-let preview;
-let browser;
-
-beforeAll(async () => {
-  preview = await startPreview();
-  browser = await launchBrowser();
-});
-
-afterAll(async () => {
-  await browser?.close();
-  await preview?.stop();
-});
+const resources = setUpPreviewBrowser();
 
 it(
   'acceptance check 10: a guest who linked LINE and matched a photo is one sent entry in History',
   async () => {
+    const {browser, preview} = resources;
     const account = await createAccount({credits: 10});
     const event = await createLineEvent(account);
     const name = `Guest ${event.id}`;
