@@ -3,30 +3,19 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 
 import {createAccount} from '../support/api';
-import {launchBrowser} from '../support/browser';
 import {
   BUNDLE_TIMEOUT_MS,
   navigatePreview,
   openPreview,
-  startPreview,
 } from '../support/preview';
+import {setUpPreviewBrowser} from '../support/previewBrowser';
 
-let preview;
-let browser;
-
-beforeAll(async () => {
-  preview = await startPreview();
-  browser = await launchBrowser();
-});
-
-afterAll(async () => {
-  await browser?.close();
-  await preview?.stop();
-});
+const resources = setUpPreviewBrowser();
 
 it(
   'acceptance check 8: Save QR to Photos saves a print-size card that decodes to the link',
   async () => {
+    const {browser, preview} = resources;
     const account = await createAccount();
     const event = await account.createEvent({faceSearchEnabled: true});
     const context = await browser.newContext({deviceScaleFactor: 3});

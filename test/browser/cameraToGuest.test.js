@@ -3,28 +3,16 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import {createAccount} from '../support/api';
-import {launchBrowser} from '../support/browser';
 import {
   BUNDLE_TIMEOUT_MS,
   navigatePreview,
   openPreview,
-  startPreview,
 } from '../support/preview';
+import {setUpPreviewBrowser} from '../support/previewBrowser';
 
 const {SAMPLE_DATA_DIRECTORY} = process.env;
 
-let preview;
-let browser;
-
-beforeAll(async () => {
-  preview = await startPreview();
-  browser = await launchBrowser();
-});
-
-afterAll(async () => {
-  await browser?.close();
-  await preview?.stop();
-});
+const resources = setUpPreviewBrowser();
 
 /** Returns a 6000 x 4000 JPEG whose EXIF orientation makes it a portrait. */
 const loadRotatedJpeg = () =>
@@ -52,6 +40,7 @@ const shootFile = async (appPage, buffer) => {
 it(
   'shows a 24 MP shot upright in an open guest page, for one credit',
   async () => {
+    const {browser, preview} = resources;
     const account = await createAccount({credits: 10});
     const event = await account.createEvent();
     const guestPage = await browser.newPage();
