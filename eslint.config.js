@@ -37,7 +37,11 @@ module.exports = defineConfig([
   },
   {
     // These directories also run under Node.
-    files: ['tools/uploads/**', 'modules/camera-link/src/**'],
+    files: [
+      'tools/uploads/**',
+      'tools/slideshow/**',
+      'modules/camera-link/src/**',
+    ],
     rules: {
       'no-restricted-imports': [
         'error',
