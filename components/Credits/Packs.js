@@ -1,3 +1,5 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -20,6 +22,10 @@ const calculateSavingPercent = (pack, smallestPack) => {
 const PurchaseNotice = () => {
   const {t} = useTranslation('account');
   const purchases = usePurchases();
+  const {clearPurchaseError} = purchases;
+
+  // The cleanup function runs when the user leaves the tab.
+  useFocusEffect(useCallback(() => clearPurchaseError, [clearPurchaseError]));
 
   if (purchases.hasUndeliveredPurchase) {
     return (

@@ -31,14 +31,15 @@ const EventChooser = () => {
     .sort((first, second) => getDayDistance(first) - getDayDistance(second));
   const isEmpty = events.length === 0 && !query.hasNextPage;
 
-  const openEditor = () => navigation.navigate('EventEditor');
+  const openEditor = () =>
+    navigation.navigate('EventEditor', {nextRouteName: 'ConnectCamera'});
 
   const renderEmptyState = () => (
     <EmptyState
       icon="camera-outline"
       title={t('chooser.emptyTitle')}
       message={t('chooser.emptyMessage')}
-      actionLabel={t('chooser.newEvent')}
+      actionLabel={t('events:newEvent')}
       actionIcon="add"
       onAction={openEditor}
     />
@@ -76,7 +77,7 @@ const EventChooser = () => {
             <Button
               variant="text"
               icon="add"
-              title={t('chooser.newEvent')}
+              title={t('events:newEvent')}
               onPress={openEditor}
               style={styles.newEvent}
             />

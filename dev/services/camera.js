@@ -11,16 +11,22 @@ const SAMPLE_PHOTOS = [
   require('../../test/photos/galaxies.jpg'),
 ];
 
-const getSampleUri = shotIndex =>
-  Asset.fromModule(SAMPLE_PHOTOS[shotIndex % SAMPLE_PHOTOS.length]).uri;
+const fetchBytes = async uri => {
+  const response = await fetch(uri);
+  return new Uint8Array(await response.arrayBuffer());
+};
 
 /** Adds `cameraLink.takePhotoFrom(uri)`, which shoots that file instead of a sample photo. */
 export const createCameraServices = ({storage}) => {
   const chosenUris = [];
-  const loadPhoto = async shotIndex => {
-    const response = await fetch(chosenUris.shift() ?? getSampleUri(shotIndex));
-    return new Uint8Array(await response.arrayBuffer());
-  };
+  // Loaded at start, so that the camera also shoots with no network.
+  const samples = SAMPLE_PHOTOS.map(photo =>
+    fetchBytes(Asset.fromModule(photo).uri),
+  );
+  const loadPhoto = shotIndex =>
+    chosenUris.length > 0
+      ? fetchBytes(chosenUris.shift())
+      : samples[shotIndex % samples.length];
   const {cameraLink, ...services} = createFakeCameraServices({
     loadPhoto,
     storage,

@@ -149,6 +149,17 @@ describe('a purchase', () => {
     expect(await screen.findByText(/couldn’t complete/)).toBeVisible();
   });
 
+  it('clears its error when the user leaves the tab', async () => {
+    await openCredits({nextOutcome: 'failed'});
+    await press(SMALL_PACK);
+    await screen.findByText(/couldn’t complete/);
+
+    await navigate('Events');
+    await navigate('Credits');
+
+    expect(screen.queryByText(/couldn’t complete/)).toBeNull();
+  });
+
   it('is granted when its pending payment completes', async () => {
     const {billing} = await openCredits({nextOutcome: 'pending'});
     await press(SMALL_PACK);

@@ -84,7 +84,7 @@ describe('photos', () => {
 
     await screen.findByLabelText('12 photos this session');
     await expectThumbnails(10, 'Captured');
-    expect(screen.getByLabelText('Waiting: 12')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pending: 12')).toBeOnTheScreen();
   });
 
   it('uploads the shots of Offline mode after the switch to Live', async () => {

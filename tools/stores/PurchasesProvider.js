@@ -1,5 +1,5 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useApi} from '../api/ApiProvider';
@@ -29,10 +29,11 @@ const PurchasesProvider = ({children}) => {
   const showToast = useToast();
   const [isPaymentPending, setIsPaymentPending] = useState(false);
   const [purchaseError, setPurchaseError] = useState(null);
+  const clearPurchaseError = useCallback(() => setPurchaseError(null), []);
 
   const announceDelivery = credits => {
     setIsPaymentPending(false);
-    setPurchaseError(null);
+    clearPurchaseError();
     refreshCredits();
     if (credits > 0) {
       haptics.notify('success');
@@ -59,7 +60,7 @@ const PurchasesProvider = ({children}) => {
   const purchasing = useMutation({
     mutationFn: async pack => {
       setIsPaymentPending(false);
-      setPurchaseError(null);
+      clearPurchaseError();
       const {status, purchase} = await billing.purchase(pack.productId, userId);
       if (status === 'pending') {
         setIsPaymentPending(true);
@@ -81,6 +82,7 @@ const PurchasesProvider = ({children}) => {
       ? purchasing.variables.productId
       : null,
     purchaseError,
+    clearPurchaseError,
     isPaymentPending,
     hasUndeliveredPurchase: data?.undeliveredCount > 0,
     isDelivering: isFetching,
