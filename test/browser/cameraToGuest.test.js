@@ -10,7 +10,7 @@ import {
 } from '../support/preview';
 import {setUpPreviewBrowser} from '../support/previewBrowser';
 
-const {SAMPLE_DATA_DIRECTORY} = process.env;
+const SAMPLE_DATA_DIRECTORY = process.env.SAMPLE_DATA_DIRECTORY;
 
 const resources = setUpPreviewBrowser();
 
