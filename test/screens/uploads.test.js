@@ -70,7 +70,7 @@ it('links to Credits when photos wait for them', async () => {
   await navigate('Uploads');
   await setOnline(true);
   await screen.findByText('Waiting for credits');
-  await press('Get credits');
+  await press('Add credits');
 
   expect(
     await screen.findByRole('heading', {name: 'Credits'}),
