@@ -5,7 +5,8 @@
  *
  * An area is a file in test/screenshots/ that exports an async function of the
  * helpers in createHelpers. Without arguments every area runs in every size and
- * language. PREVIEW_URL reuses a running preview.
+ * language. A scenario that fails leaves <area>-failure.png and is listed at the
+ * end; the others still run. PREVIEW_URL reuses a running preview.
  */
 const fs = require('node:fs');
 const path = require('node:path');
@@ -55,6 +56,12 @@ const createTranslator = language => {
   return i18n.getFixedT(language);
 };
 
+const getScreenshotPath = ({area, size, language}, name) =>
+  path.join(
+    repositoryDirectory,
+    `screenshots/${size}-${language}/${area}-${name}.png`,
+  );
+
 const createHelpers = ({browser, previewUrl, area, size, language}) => {
   const createContext = async options => {
     const context = await browser.newContext({
@@ -80,25 +87,29 @@ const createHelpers = ({browser, previewUrl, area, size, language}) => {
     navigate: navigatePreview,
     capture: async (page, name) => {
       await page.waitForTimeout(TRANSITION_MS);
-      const file = `screenshots/${size}-${language}/${area}-${name}.png`;
-      await page.screenshot({path: path.join(repositoryDirectory, file)});
-      console.log(file);
+      const filePath = getScreenshotPath({area, size, language}, name);
+      await page.screenshot({path: filePath});
+      console.log(path.relative(repositoryDirectory, filePath));
     },
   };
 };
 
+/** Resolves to whether the scenario ran to its end. */
 const runScenario = async options => {
   const helpers = createHelpers(options);
   const {browser, area, size, language} = options;
+  fs.rmSync(getScreenshotPath(options, 'failure'), {force: true});
   try {
     await require(path.join(SCENARIO_DIRECTORY, area))(helpers);
+    return true;
   } catch (error) {
-    process.exitCode = 1;
     console.error(`Scenario ${area} failed at ${size}-${language}:`, error);
     const lastPage = browser.contexts().at(-1)?.pages().at(-1);
     if (lastPage) {
-      await helpers.capture(lastPage, 'failure');
+      // A crashed page cannot be captured, which must not end the run.
+      await helpers.capture(lastPage, 'failure').catch(console.error);
     }
+    return false;
   } finally {
     await Promise.all(browser.contexts().map(context => context.close()));
   }
@@ -117,6 +128,7 @@ const main = async () => {
     },
   });
   const areas = positionals.length > 0 ? positionals : listAreas();
+  const failures = [];
   const cleanups = [];
   try {
     cleanups.push(await startStack());
@@ -128,13 +140,16 @@ const main = async () => {
     for (const area of areas) {
       for (const size of values.size) {
         for (const language of values.language) {
-          await runScenario({
+          const isComplete = await runScenario({
             browser,
             previewUrl: preview.url,
             area,
             size,
             language,
           });
+          if (!isComplete) {
+            failures.push(`${area} --size ${size} --language ${language}`);
+          }
         }
       }
     }
@@ -142,6 +157,11 @@ const main = async () => {
     for (const cleanUp of cleanups.reverse()) {
       await cleanUp();
     }
+  }
+
+  if (failures.length > 0) {
+    console.error(['Failed scenarios:', ...failures].join('\n  '));
+    process.exitCode = 1;
   }
 };
 
