@@ -22,6 +22,9 @@ const theme = {
   },
 };
 
+// A full-screen back swipe would compete with sliders, pagers and review cards.
+const screenOptions = {headerShown: false, fullScreenGestureEnabled: false};
+
 const Navigation = ({isSignedIn}) => {
   const {linking} = useServices();
   const linkingOptions = useMemo(
@@ -35,7 +38,7 @@ const Navigation = ({isSignedIn}) => {
       ref={navigationRef}
       theme={theme}
       linking={linkingOptions}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={screenOptions}>
         {routes.map(route => (
           <Stack.Screen key={route.name} {...route} />
         ))}

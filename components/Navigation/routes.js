@@ -40,12 +40,7 @@ export const signedInRoutes = [
   {name: 'PresetEditor', component: PresetEditor, options: editor},
   {name: 'Branding', component: Branding},
   {name: 'GuestAccess', component: GuestAccess},
-  // A swipe to the right approves a photo, so only the screen's edge goes back.
-  {
-    name: 'Review',
-    component: Review,
-    options: {fullScreenGestureEnabled: false},
-  },
+  {name: 'Review', component: Review},
   {name: 'SlideshowSetup', component: SlideshowSetup},
   {
     name: 'SlideshowPlayer',

@@ -10,7 +10,9 @@ import {
   sizes,
   spacing,
 } from '../../constants/theme';
+import {useFeedback} from '../../tools/stores/FeedbackProvider';
 import Banner from './Banner';
+import {FLOATING_BUTTON_CLEARANCE} from './FloatingButton';
 
 const SUCCESS_TIMEOUT_MS = 3000;
 const ATTENTION_TIMEOUT_MS = 6000;
@@ -18,6 +20,9 @@ const ATTENTION_TIMEOUT_MS = 6000;
 /** Drawn by FeedbackHost; screens open it with useToast(). */
 const Toast = ({toast, onHide}) => {
   const {bottom} = useSafeAreaInsets();
+  const clearance = useFeedback(state =>
+    state.floatingButtonCount > 0 ? FLOATING_BUTTON_CLEARANCE : spacing.lg,
+  );
   const {message, tone = 'success', actionLabel, onAction} = toast;
   const timeout =
     tone === 'success' && !onAction ? SUCCESS_TIMEOUT_MS : ATTENTION_TIMEOUT_MS;
@@ -34,7 +39,7 @@ const Toast = ({toast, onHide}) => {
   };
 
   return (
-    <View style={[styles.frame, {bottom: bottom + sizes.tabBar + spacing.lg}]}>
+    <View style={[styles.frame, {bottom: bottom + sizes.tabBar + clearance}]}>
       <Animated.View
         entering={FadeInDown.duration(durations.short)}
         style={styles.toast}>

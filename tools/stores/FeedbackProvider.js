@@ -12,6 +12,7 @@ const createFeedbackStore = () =>
     dialog: null,
     // The last mounted FeedbackHost draws, so feedback appears above a sheet.
     hostIds: [],
+    floatingButtonCount: 0,
 
     showToast: (message, options) => set({toast: {message, ...options}}),
     hideToast: () => set({toast: null}),
@@ -29,6 +30,10 @@ const createFeedbackStore = () =>
     addHost: hostId => {
       set({hostIds: [...get().hostIds, hostId]});
       return () => set({hostIds: get().hostIds.filter(id => id !== hostId)});
+    },
+    addFloatingButton: () => {
+      set({floatingButtonCount: get().floatingButtonCount + 1});
+      return () => set({floatingButtonCount: get().floatingButtonCount - 1});
     },
   }));
 
