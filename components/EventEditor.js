@@ -6,11 +6,11 @@ import EventForm from './EventEditor/EventForm';
 
 const EventEditor = ({route}) => {
   const {t} = useTranslation('events');
-  const eventId = route.params?.eventId;
+  const {eventId, nextRouteName} = route.params ?? {};
   const query = useEvent(eventId);
 
   if (!eventId || query.data) {
-    return <EventForm event={query.data} />;
+    return <EventForm event={query.data} nextRouteName={nextRouteName} />;
   }
   return (
     <Screen>

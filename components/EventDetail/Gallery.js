@@ -4,7 +4,6 @@ import {StyleSheet} from 'react-native';
 
 import {sizes, spacing} from '../../constants/theme';
 import {
-  EmptyState,
   FloatingButton,
   IconButton,
   SegmentedControl,
@@ -12,6 +11,7 @@ import {
 } from '../common';
 import PhotoBrowser from '../Photos/PhotoBrowser';
 import {useImportPhotos} from '../Uploads/useImportPhotos';
+import EmptyGallery from './EmptyGallery';
 import EventHeader from './EventHeader';
 import ExportSheet from './ExportSheet';
 
@@ -60,13 +60,7 @@ const Gallery = ({event}) => {
             style={[styles.filter, {marginHorizontal: gutter}]}
           />
         }
-        emptyState={
-          <EmptyState
-            icon="images-outline"
-            title={t(`gallery.empty.${source}`)}
-            message={t(`gallery.emptyMessage.${source}`)}
-          />
-        }
+        emptyState={<EmptyGallery eventId={event.id} source={source} />}
         floatingButton={
           <FloatingButton
             icon="add"

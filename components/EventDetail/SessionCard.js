@@ -75,7 +75,7 @@ const SessionCard = ({session, timeZone}) => {
         )}
         <Pill
           icon={TRANSPORT_ICONS[transport]}
-          label={t(`sessions.transports.${transport}`)}
+          label={t(`camera:transports.${transport}`)}
         />
         <Pill
           icon="checkmark"

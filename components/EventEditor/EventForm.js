@@ -23,8 +23,11 @@ import DeleteEventButton from './DeleteEventButton';
 import FaceSearchNotice from './FaceSearchNotice';
 import PresetField from './PresetField';
 
-/** Edits `event`, or creates one when it is undefined. */
-const EventForm = ({event}) => {
+/**
+ * Edits `event`, or creates one when it is undefined. Saving goes back, or opens
+ * `nextRouteName` with the saved event.
+ */
+const EventForm = ({event, nextRouteName}) => {
   const {t} = useTranslation('events');
   const navigation = useNavigation();
   const {
@@ -47,9 +50,13 @@ const EventForm = ({event}) => {
 
   const saveEvent = handleSubmit(values =>
     mutation.mutate(createRequest(values), {
-      onSuccess: () => {
+      onSuccess: savedEvent => {
         allowLeaving();
-        navigation.goBack();
+        if (nextRouteName) {
+          navigation.replace(nextRouteName, {eventId: savedEvent.id});
+        } else {
+          navigation.goBack();
+        }
       },
     }),
   );
@@ -107,9 +114,9 @@ const EventForm = ({event}) => {
             subtitle={t('editor.lineHint')}
           />
         </ListGroup>
+        <FaceSearchNotice control={control} event={event} />
         {event && (
           <>
-            <FaceSearchNotice control={control} event={event} />
             <SectionLabel>{t('editor.afterEvent')}</SectionLabel>
             <ListGroup>
               <SwitchField

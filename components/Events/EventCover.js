@@ -4,10 +4,18 @@ import {StyleSheet} from 'react-native';
 import {gradients, sizes} from '../../constants/theme';
 import {Icon, PhotoImage} from '../common';
 
+// Faces are usually above the center, where a centered crop would cut them off.
+const COVER_POSITION = {top: '25%', left: '50%'};
+
 /** The event's cover photo, or a calendar tile until it has one. */
 const EventCover = ({event, rendition, iconSize = sizes.iconLarge, style}) =>
   event.cover ? (
-    <PhotoImage photo={event.cover} rendition={rendition} style={style} />
+    <PhotoImage
+      photo={event.cover}
+      rendition={rendition}
+      contentPosition={COVER_POSITION}
+      style={style}
+    />
   ) : (
     <LinearGradient
       colors={gradients.placeholder}

@@ -2,7 +2,7 @@ import {LinearGradient} from 'expo-linear-gradient';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {gradients, radii, spacing} from '../../constants/theme';
+import {colors, gradients, radii, spacing} from '../../constants/theme';
 import {Pill, Text, Touchable, useIsTablet} from '../common';
 import EventCover from './EventCover';
 import {useEventSummary} from './useEventSummary';
@@ -14,7 +14,9 @@ const FeaturedEvent = ({event, isShooting, onPress}) => {
   const minHeight = useIsTablet() ? 340 : 212;
 
   return (
-    <Touchable onPress={onPress} style={[styles.card, {minHeight}]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.card, !event.cover && styles.bordered, {minHeight}]}>
       <EventCover
         event={event}
         rendition="graded"
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
+  bordered: {borderWidth: 1, borderColor: colors.border},
   placeholder: {paddingBottom: 56},
   caption: {
     alignItems: 'flex-start',

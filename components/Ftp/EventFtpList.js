@@ -57,7 +57,9 @@ const EventFtpList = () => {
         message={t('list.emptyMessage')}
         actionLabel={t('events:newEvent')}
         actionIcon="add"
-        onAction={() => navigation.navigate('EventEditor')}
+        onAction={() =>
+          navigation.navigate('EventEditor', {nextRouteName: 'Ftp'})
+        }
       />
     </Content>
   );

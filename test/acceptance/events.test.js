@@ -64,7 +64,7 @@ it('acceptance check 12: a disabled link shows "Event not available"', async () 
   await press('Disable link');
   await screen.findByText('Disable the link?');
   await press('Disable link');
-  await screen.findByText('The link is off');
+  await screen.findByText('The guest link is disabled');
 
   const page = await openLink();
   expect(page).toContain('Event not available');

@@ -2,7 +2,8 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createAccount} from '../support/api';
 import {fillIn, press} from '../support/interactions';
-import {renderApp} from '../support/renderApp';
+import {navigate, renderApp} from '../support/renderApp';
+import {startShooting} from '../support/shooting';
 
 let account;
 
@@ -50,6 +51,29 @@ describe('a new event', () => {
         lineEnabled: true,
       },
     ]);
+  });
+
+  it('offers to turn on the face search that LINE needs', async () => {
+    await renderEditor();
+    await fillIn('Event name', 'Spring Gala');
+
+    await press('LINE delivery', 'switch');
+    await press('Turn on');
+    await saveAndClose();
+
+    expect(await listEvents()).toMatchObject([
+      {faceSearchEnabled: true, lineEnabled: true},
+    ]);
+  });
+
+  it('opens in the screen that asked for it', async () => {
+    await renderApp({account, route: 'Ftp'});
+
+    await press('New event');
+    await fillIn('Event name', 'Spring Gala');
+    await press('Save');
+
+    expect(await screen.findByText('Create FTP login')).toBeOnTheScreen();
   });
 
   it.each([
@@ -145,5 +169,18 @@ describe('an existing event', () => {
 
     await screen.findByRole('button', {name: 'Delete event', disabled: false});
     expect(await listEvents()).toHaveLength(1);
+  });
+});
+
+describe('an event that is being shot', () => {
+  it('ends its camera session when it is deleted', async () => {
+    const {event, cameraLink} = await startShooting();
+    await navigate('EventEditor', {eventId: event.id});
+
+    await press('Delete event');
+    await screen.findByText(/Deleting it ends the session/);
+    await press('Delete');
+
+    await waitFor(() => expect(cameraLink.getState().status).toBe('idle'));
   });
 });

@@ -36,6 +36,23 @@ describe('the gallery', () => {
     expect(await findTile('A.JPG')).toBeOnTheScreen();
   });
 
+  it('leads to Connect camera while it is empty', async () => {
+    await renderGallery();
+
+    await press('Shoot');
+
+    expect(await screen.findByText('Find camera')).toBeOnTheScreen();
+  });
+
+  it('leads from the empty FTP filter to the FTP login', async () => {
+    await renderGallery();
+
+    await press('FTP', 'radio');
+    await press('FTP access');
+
+    expect(await screen.findByText('Create FTP login')).toBeOnTheScreen();
+  });
+
   it('drops a photo that is deleted elsewhere', async () => {
     const photo = await uploadPhoto('A.JPG');
     await renderGallery();

@@ -118,17 +118,30 @@ it('warns in the event editor that face search off deletes face data', async () 
   expect(await screen.findByText(/^Saving deletes/)).toBeOnTheScreen();
 });
 
+describe('a disabled guest link', () => {
+  it('is enabled from its banner', async () => {
+    await updateEvent({shareEnabled: false});
+    await renderScreen();
+
+    await press('Enable link');
+
+    await expectGuestStatus('/photos', 200);
+  });
+});
+
 describe('the slideshow link', () => {
-  it('stops working when it is revoked', async () => {
+  it('stops working when it is reset', async () => {
     const {slideshowUrl} = await updateEvent({accessMode: 'pin', pin: '4821'});
     const path = `/photos?${slideshowUrl.split('?')[1]}`;
     await expectGuestStatus(path, 200);
     await renderScreen();
 
-    await press('Revoke slideshow link');
-    await press('Revoke');
+    await press(/Private link for the venue screen/);
+    await press('Reset slideshow link');
+    await screen.findByText('Reset the slideshow link?');
+    await press('Reset slideshow link');
 
-    await screen.findByText('New slideshow link created');
+    await screen.findByText('Slideshow link reset');
     expect(await guest.getStatus(path)).toBe(403);
   });
 });

@@ -115,7 +115,7 @@ module.exports = async ({openApp, navigate, capture, t}) => {
     await press(t('control:ownPhotos.confirm'));
     await capture(page, 'access-own');
     await page
-      .getByText(t('control:slideshow.revoke'))
+      .getByText(t('control:slideshow.linkHint'))
       .scrollIntoViewIfNeeded();
     await capture(page, 'access-end');
     await navigate(page, 'EventEditor', {eventId});
