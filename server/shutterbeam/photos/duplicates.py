@@ -12,12 +12,12 @@ def get_name_prefix(upload: Upload) -> str:
     return f"{upload.file_name.casefold()}/"
 
 
-def get_duplicate_key(upload: Upload, event: Event) -> str:
+def get_duplicate_key(upload: Upload) -> str:
     """Return the file name with the capture second, or with the hash if there is no time.
 
-    The second is the camera's local time, so a change of the event's time zone keeps the key.
+    The second is as EXIF states it, or else in UTC, so the event's time zone does not affect it.
     """
-    capture_time = upload.get_capture_time(event.zone_info)
+    capture_time = upload.image.capture_time or upload.reported_time
     suffix = f"{capture_time:%Y-%m-%dT%H:%M:%S}" if capture_time else upload.sha256
     return get_name_prefix(upload) + suffix
 
@@ -27,7 +27,7 @@ def find_duplicate[Model: (Photo, PhotoTombstone)](
 ) -> Model | None:
     name_prefix = get_name_prefix(upload)
     has_same_content = model.sha256 == upload.sha256
-    keys = [get_duplicate_key(upload, event), name_prefix + upload.sha256]
+    keys = [get_duplicate_key(upload), name_prefix + upload.sha256]
 
     is_duplicate: ColumnElement[bool] = model.duplicate_key.in_(keys)
     if upload.camera_body:

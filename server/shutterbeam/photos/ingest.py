@@ -155,7 +155,7 @@ def start_processing(database: Session, event: Event, photo: Photo, upload: Uplo
     for previous_key in filter(None, [photo.original_key, photo.proxy_key]):
         schedule_deletion(database, previous_key)
     photo.original_key = photo.proxy_key = None
-    photo.duplicate_key = get_duplicate_key(upload, event)
+    photo.duplicate_key = get_duplicate_key(upload)
     photo.camera_body = upload.camera_body
     photo.sha256 = upload.sha256
     photo.session_id = upload.session_id

@@ -40,15 +40,12 @@ class Upload:
     def camera_body(self) -> str:
         return self.image.camera_serial or self.image.camera_model or ""
 
-    def get_capture_time(self, zone: ZoneInfo) -> datetime | None:
-        """Return the EXIF time, in `zone` if it has no offset, or else the client's time."""
+    def get_taken_at(self, zone: ZoneInfo) -> datetime:
+        """Return the EXIF time, in `zone` if it has no offset, or else the client's time or now."""
         exif_time = self.image.capture_time
         if exif_time is None:
-            return self.reported_time and self.reported_time.astimezone(zone)
+            return self.reported_time or get_current_time()
         return exif_time if exif_time.tzinfo else exif_time.replace(tzinfo=zone)
-
-    def get_taken_at(self, zone: ZoneInfo) -> datetime:
-        return self.get_capture_time(zone) or get_current_time()
 
 
 def inspect_upload(file: BinaryIO, fields: UploadFields, source: PhotoSource) -> Upload:

@@ -1,5 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
 from tests.support.images import create_jpeg
 from tests.support.storage import list_event_keys
 
@@ -57,10 +59,12 @@ def test_file_without_exif_is_a_duplicate_when_only_one_sender_reports_a_time(ac
     assert account.upload(event, fileName=NAME).status_code == 409
 
 
-def test_changing_the_time_zone_keeps_duplicates_recognized(account, event):
-    account.upload(event, SHOT, fileName=NAME)
+@pytest.mark.parametrize("shot", [SHOT, create_jpeg()], ids=["exif_time", "reported_time"])
+def test_changing_the_time_zone_keeps_duplicates_recognized(account, event, shot):
+    fields = {"fileName": NAME, "takenAt": "2027-01-11T12:00:00Z"}
+    account.upload(event, shot, **fields)
     account.update_event(event, timeZone="Asia/Tokyo")
-    assert account.upload(event, SHOT, fileName=NAME).status_code == 409
+    assert account.upload(event, shot, **fields).status_code == 409
 
 
 def test_same_shot_can_be_in_two_events(account, event):
