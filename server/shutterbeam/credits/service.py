@@ -5,13 +5,10 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from shutterbeam.accounts.locking import lock_user
 from shutterbeam.accounts.models import User
 from shutterbeam.credits.models import CreditTransaction, TransactionKind
 from shutterbeam.notifications.models import NotificationKind
 from shutterbeam.notifications.service import record_notification
-
-__all__ = ["LOW_BALANCE", "add_ledger_entry", "charge_photo", "grant_credits", "lock_user"]
 
 LOW_BALANCE = 50
 # The second warning also reaches a user whose balance was never above LOW_BALANCE.

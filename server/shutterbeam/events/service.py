@@ -3,12 +3,12 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.core.deletions import schedule_deletion
 from shutterbeam.core.live import publish_event_change
 from shutterbeam.core.ownership import get_owned_record
 from shutterbeam.core.pagination import PageRequest, RecordPage, fetch_page
 from shutterbeam.core.tasks import enqueue_task
-from shutterbeam.credits.service import lock_user
 from shutterbeam.events.errors import (
     EventNotFoundError,
     FaceSearchRequiredError,

@@ -6,9 +6,9 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.core.ownership import get_owned_record
 from shutterbeam.core.pagination import PageRequest, RecordPage, fetch_page
-from shutterbeam.credits.service import lock_user
 from shutterbeam.events.models import Event
 from shutterbeam.guests.access import require_photo
 from shutterbeam.guests.errors import RemovalRequestNotFoundError

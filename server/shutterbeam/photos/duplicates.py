@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.orm import Session
 
 from shutterbeam.events.models import Event
-from shutterbeam.photos.models import Photo, PhotoTombstone
+from shutterbeam.photos.models import Photo, PhotoStatus, PhotoTombstone
 from shutterbeam.photos.uploads import Upload
 
 
@@ -43,6 +43,23 @@ def find_duplicate[Model: (Photo, PhotoTombstone)](
         select(model)
         .where(model.event_id == event.id, is_duplicate)
         .order_by(has_same_content.desc(), (model.camera_body == upload.camera_body).desc())
+        .limit(1)
+        .execution_options(populate_existing=True)
+    )
+
+
+def find_proxy(database: Session, event: Event, upload: Upload) -> Photo | None:
+    """Return the photo that awaits this original, also if the file was renamed on its way."""
+    if upload.is_proxy:
+        return None
+    return database.scalar(
+        select(Photo)
+        .where(
+            Photo.event_id == event.id,
+            Photo.sha256 == upload.sha256,
+            Photo.original_key.is_(None),
+            Photo.status != PhotoStatus.FAILED,
+        )
         .limit(1)
         .execution_options(populate_existing=True)
     )

@@ -6,6 +6,7 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.accounts.models import User
 from shutterbeam.branding.service import StoredWatermark, find_watermark
 from shutterbeam.core.database import create_session, get_current_time
@@ -15,7 +16,7 @@ from shutterbeam.core.live import publish_event_change
 from shutterbeam.core.outages import OUTAGE_ERRORS
 from shutterbeam.core.storage import read_object, write_object
 from shutterbeam.core.tasks import FACES_QUEUE, enqueue_task
-from shutterbeam.credits.service import charge_photo, lock_user
+from shutterbeam.credits.service import charge_photo
 from shutterbeam.events.models import Event
 from shutterbeam.events.service import lock_event
 from shutterbeam.imaging import Grade, render_renditions

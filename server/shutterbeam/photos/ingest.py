@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.accounts.models import User
 from shutterbeam.capture_sessions.models import CaptureSession
 from shutterbeam.core.database import create_session
@@ -15,11 +16,10 @@ from shutterbeam.core.live import publish_event_change
 from shutterbeam.core.ownership import get_owned_record
 from shutterbeam.core.storage import delete_objects, write_object
 from shutterbeam.core.tasks import BULK_QUEUE, enqueue_task
-from shutterbeam.credits.service import lock_user
 from shutterbeam.events.models import Event, EventStatus
 from shutterbeam.events.service import lock_event
 from shutterbeam.photos.changes import record_change
-from shutterbeam.photos.duplicates import find_duplicate, get_duplicate_key
+from shutterbeam.photos.duplicates import find_duplicate, find_proxy, get_duplicate_key
 from shutterbeam.photos.errors import (
     DuplicatePhotoError,
     InsufficientCreditsError,
@@ -114,7 +114,7 @@ def find_target(database: Session, event: Event, upload: Upload) -> Photo | None
 
     Raises if the upload must be refused. Duplicates are checked before credits.
     """
-    photo = find_duplicate(database, Photo, event, upload)
+    photo = find_duplicate(database, Photo, event, upload) or find_proxy(database, event, upload)
     if photo and is_awaited_original(photo, upload):
         return photo
     if photo and photo.status != PhotoStatus.FAILED:

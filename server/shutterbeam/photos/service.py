@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.capture_sessions.service import get_owned_session
 from shutterbeam.core.deletions import schedule_deletion
 from shutterbeam.core.errors import ForbiddenError
@@ -13,7 +14,6 @@ from shutterbeam.core.live import publish_event_change
 from shutterbeam.core.ownership import get_owned_record
 from shutterbeam.core.pagination import PageRequest, RecordPage, fetch_page
 from shutterbeam.core.tasks import enqueue_task
-from shutterbeam.credits.service import lock_user
 from shutterbeam.events.models import Event
 from shutterbeam.events.service import lock_event
 from shutterbeam.photos.changes import record_change

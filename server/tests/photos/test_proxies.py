@@ -57,6 +57,10 @@ def test_original_completes_a_proxy_that_reported_no_capture_time(account, event
     assert account.upload(event, ORIGINAL, fileName=NAME).json()["id"] == proxy_photo["id"]
 
 
+def test_renamed_original_completes_its_proxy(account, event, proxy_photo):
+    assert account.upload(event, ORIGINAL, fileName="Gala-1.jpg").json()["id"] == proxy_photo["id"]
+
+
 def test_completed_photo_is_regraded(account, event, proxy_photo):
     assert account.add_photo(event, ORIGINAL, fileName=NAME)["version"] == 2
 

@@ -1,8 +1,9 @@
 from itertools import count
 from uuid import UUID, uuid4
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.core.database import create_session, get_current_time
-from shutterbeam.credits.service import grant_credits, lock_user
+from shutterbeam.credits.service import grant_credits
 from tests.support.images import create_jpeg
 
 PASSWORD = "correct horse battery"
