@@ -22,7 +22,7 @@ from shutterbeam.faces.errors import (
 )
 from shutterbeam.faces.matching import match_guest, rebuild_query
 from shutterbeam.faces.matrix_cache import matrix_cache
-from shutterbeam.faces.models import FaceMatch, FaceSearch, GuestFace, MatchDecision
+from shutterbeam.faces.models import FaceSearch, GuestFace, MatchDecision
 from shutterbeam.faces.results import (
     find_match,
     list_candidate_photos,
@@ -83,7 +83,7 @@ def search_faces(
 ) -> GuestFace:
     """Match a selfie within the event and store the results.
 
-    If `guest_face_id` names a guest of this event, that guest keeps their id and LINE link.
+    If `guest_face_id` names a guest of this event with the same face, that guest is kept.
     """
     if not is_search_open(event):
         raise create_closed_error(event)
@@ -104,10 +104,14 @@ def search_embedding(
         raise create_closed_error(event)
 
     guest_face = find_guest_face(database, event, guest_face_id)
-    if guest_face is None:
-        guest_face = GuestFace(id=uuid4(), event_id=event.id, selfie_embedding=embedding)
+    if guest_face and is_same_person(guest_face, embedding):
+        guest_face.selfie_embedding = normalize_vector(guest_face.selfie_embedding + embedding)
     else:
-        apply_second_selfie(database, guest_face, embedding)
+        # The previous guest's LINE account and "My photos" links must not get this person's
+        # photos. That guest is kept only while LINE delivers to them.
+        if guest_face and guest_face.line_user_id is None:
+            database.delete(guest_face)
+        guest_face = GuestFace(id=uuid4(), event_id=event.id, selfie_embedding=embedding)
     guest_face.model_name = MODEL_NAME
     guest_face.consent_version = CONSENT_VERSION
     guest_face.consented_at = get_current_time()
@@ -177,17 +181,11 @@ def embed_selfie(selfie: bytes) -> FloatArray:
     return embedding
 
 
-def apply_second_selfie(database: Session, guest_face: GuestFace, embedding: FloatArray) -> None:
-    """Combine two selfies of one person; a selfie of another person replaces the results."""
-    is_same_person = (
-        guest_face.model_name == MODEL_NAME
-        and embedding @ guest_face.selfie_embedding >= CANDIDATE_THRESHOLD
+def is_same_person(guest_face: GuestFace, embedding: FloatArray) -> bool:
+    """Embeddings of different models cannot be compared, so they count as different people."""
+    return guest_face.model_name == MODEL_NAME and bool(
+        embedding @ guest_face.selfie_embedding >= CANDIDATE_THRESHOLD
     )
-    if is_same_person:
-        guest_face.selfie_embedding = normalize_vector(guest_face.selfie_embedding + embedding)
-    else:
-        guest_face.selfie_embedding = embedding
-        database.execute(delete(FaceMatch).where(FaceMatch.guest_face_id == guest_face.id))
 
 
 def record_decision(

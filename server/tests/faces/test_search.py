@@ -185,6 +185,14 @@ def test_second_selfie_of_another_person_replaces_the_matches(face_event):
     photo_id = face_event.add_faces(STRANGER)
     guest_face = face_event.search_embedding()
 
-    face_event.search_embedding(STRANGER, guest_face.id)
+    other_guest_face = face_event.search_embedding(STRANGER, guest_face.id)
 
-    assert face_event.list_matches(guest_face) == [photo_id]
+    assert face_event.list_matches(other_guest_face) == [photo_id]
+
+
+def test_second_selfie_of_another_person_deletes_the_previous_guest(face_event, database):
+    guest_face_id = face_event.search_embedding().id
+
+    face_event.search_embedding(STRANGER, guest_face_id)
+
+    assert service.find_guest_face(database, face_event.load_event(), guest_face_id) is None

@@ -5,7 +5,7 @@ import pytest
 from shutterbeam.core.redis_client import get_redis
 from shutterbeam.line import tasks
 from tests.line.support import list_image_messages
-from tests.support.faces import SELFIE
+from tests.support.faces import SELFIE, STRANGER
 
 WINDOW_SECONDS = 120
 
@@ -147,6 +147,25 @@ def test_a_guest_gets_their_photos_when_they_add_the_friend(guest, line_event):
     guest.change_friendship(True)
 
     assert guest.list_received_photo_ids() == [photo_id]
+
+
+def test_another_persons_selfie_on_the_same_browser_sends_nothing_to_the_linked_account(
+    linked_guest, line_event, run_tasks
+):
+    line_event.add_faces(STRANGER)
+    line_event.search_embedding(STRANGER, linked_guest.face.id)
+    run_tasks("line.recover_delivery")
+
+    assert linked_guest.list_requests() == []
+
+
+def test_delivery_continues_after_another_persons_selfie_on_the_same_browser(
+    linked_guest, line_event
+):
+    line_event.search_embedding(STRANGER, linked_guest.face.id)
+    photo_id = line_event.add_match()
+
+    assert linked_guest.list_received_photo_ids() == [photo_id]
 
 
 def take_second_selfie(guest):
