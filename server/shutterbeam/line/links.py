@@ -1,8 +1,9 @@
 """The link between a guest and a LINE account."""
 
 import logging
-from datetime import datetime
+from datetime import datetime, timedelta
 
+import httpx
 from sqlalchemy import delete, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -18,10 +19,13 @@ from shutterbeam.line.availability import is_delivery_on
 from shutterbeam.line.login_client import LineIdentity
 from shutterbeam.line.models import LineAccount
 from shutterbeam.line.schemas import GuestLink, LinkState
+from shutterbeam.line.settings import get_line_settings
 
 logger = logging.getLogger(__name__)
 
 DEAUTHORIZATION_BATCH_SIZE = 100
+# LINE's refresh tokens expire this long after the login.
+REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 
 
 def describe_link(database: Session, event: Event, guest_face: GuestFace) -> GuestLink:
@@ -91,6 +95,11 @@ def record_friendship(
         announce_matches(event_id)
 
 
+def can_deauthorize(account: LineAccount) -> bool:
+    is_token_valid = get_current_time() - account.linked_at < REFRESH_TOKEN_LIFETIME
+    return get_line_settings().has_channel and is_token_valid
+
+
 def delete_unlinked_accounts(database: Session) -> None:
     """Deauthorize and delete the accounts without a link, however their last link ended."""
     is_unlinked = ~exists().where(GuestFace.line_user_id == LineAccount.line_user_id)
@@ -100,10 +109,14 @@ def delete_unlinked_accounts(database: Session) -> None:
     database.commit()
     for account in accounts:
         try:
-            login_client.deauthorize_user(account.refresh_token)
+            if can_deauthorize(account):
+                login_client.deauthorize_user(account.refresh_token)
         except login_client.LOGIN_ERRORS as error:
             logger.warning("Deauthorization failed and will be retried: %r", error)
-            return
+            # Each further account would wait for the same timeout.
+            if isinstance(error, httpx.TransportError):
+                return
+            continue
         database.execute(
             delete(LineAccount).where(
                 LineAccount.line_user_id == account.line_user_id,

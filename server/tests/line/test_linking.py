@@ -1,8 +1,11 @@
 import json
 
 import pytest
+from authlib.integrations.httpx_client import OAuthError
 from pydantic import SecretStr, ValidationError
+from sqlalchemy import select
 
+from shutterbeam.line import links, login_client
 from shutterbeam.line.models import LineAccount, LineLogin
 from shutterbeam.line.settings import LineSettings, get_line_settings
 from tests.line.support import LineEvent, LineGuest, read_query
@@ -177,6 +180,51 @@ def test_the_end_of_the_last_link_deauthorizes_and_deletes_the_account(
     run_tasks("line.delete_unused_data")
 
     assert not linked_guest.get_user()["isAuthorized"]
+    assert line_event.count_rows(LineAccount) == 0
+
+
+@pytest.fixture
+def refused_guest(linked_guest, database, monkeypatch):
+    """A guest who has unlinked, and whose deauthorization LINE always refuses."""
+    refused_token = database.get(LineAccount, linked_guest.user_id).refresh_token
+    deauthorize_user = login_client.deauthorize_user
+
+    def refuse_one_user(refresh_token):
+        if refresh_token == refused_token:
+            raise OAuthError("invalid_request")
+        deauthorize_user(refresh_token)
+
+    monkeypatch.setattr(login_client, "deauthorize_user", refuse_one_user)
+    linked_guest.unlink()
+    return linked_guest
+
+
+def test_a_refused_deauthorization_does_not_keep_other_accounts(
+    refused_guest, line_event, stand_ins_url, database, run_tasks
+):
+    other_guest = LineGuest(line_event, stand_ins_url)
+    other_guest.link()
+    other_guest.unlink()
+    run_tasks("line.delete_unused_data")
+
+    assert database.scalars(select(LineAccount.line_user_id)).all() == [refused_guest.user_id]
+
+
+def test_a_refused_deauthorization_keeps_the_account_only_until_its_token_expires(
+    refused_guest, database, advance_time
+):
+    advance_time(links.REFRESH_TOKEN_LIFETIME.total_seconds(), "line.delete_unused_data")
+
+    assert database.scalars(select(LineAccount)).all() == []
+
+
+def test_an_unlinked_account_is_deleted_after_the_channel_is_removed(
+    linked_guest, line_event, remove_channel, run_tasks
+):
+    linked_guest.unlink()
+    remove_channel()
+    run_tasks("line.delete_unused_data")
+
     assert line_event.count_rows(LineAccount) == 0
 
 
