@@ -9,6 +9,8 @@ from shutterbeam.imaging.formats import RAW_EXTENSIONS, VIDEO_EXTENSIONS
 # The name is part of a spool file's name, which file systems limit to 255 bytes.
 MAX_NAME_BYTES = 200
 PHOTO_EXTENSIONS = {"HEIC", "HEIF", "HIF", "JPE", "JPEG", "JPG", "MPO", "PNG"}
+# A THM file is a video's thumbnail. Its content is JPEG, so only its name tells it from a photo.
+DISCARDED_EXTENSIONS = {*RAW_EXTENSIONS, *VIDEO_EXTENSIONS, "THM"}
 TEMPORARY_AFFIXES = re.compile(r"^[.~]+|(\.(filepart|part|partial|temp|tmp)|~)$", re.IGNORECASE)
 
 
@@ -30,8 +32,8 @@ def is_photo_name(file_name: str) -> bool:
     return get_extension(file_name) in PHOTO_EXTENSIONS
 
 
-def is_raw_or_video_name(file_name: str) -> bool:
-    return get_extension(file_name) in RAW_EXTENSIONS | VIDEO_EXTENSIONS
+def is_discarded_name(file_name: str) -> bool:
+    return get_extension(file_name) in DISCARDED_EXTENSIONS
 
 
 def is_temporary_name(file_name: str) -> bool:

@@ -8,8 +8,8 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.core.database import get_current_time
-from shutterbeam.credits.service import lock_user
 from shutterbeam.events.models import Event
 from shutterbeam.events.service import lock_event
 from shutterbeam.ftp.models import FtpCredential, FtpRefusal, RefusalReason

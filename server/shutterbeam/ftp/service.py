@@ -7,10 +7,10 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
+from shutterbeam.accounts.locking import lock_user
 from shutterbeam.accounts.passwords import hash_password
 from shutterbeam.core.ownership import get_owned_record
 from shutterbeam.core.pagination import PageRequest, RecordPage, fetch_page
-from shutterbeam.credits.service import lock_user
 from shutterbeam.events.service import get_owned_event
 from shutterbeam.ftp.errors import CredentialExistsError, CredentialNotFoundError
 from shutterbeam.ftp.models import FtpCredential

@@ -9,8 +9,8 @@ from shutterbeam.events.models import Event
 from shutterbeam.ftp import intake
 from shutterbeam.ftp.file_names import (
     extract_file_name,
+    is_discarded_name,
     is_photo_name,
-    is_raw_or_video_name,
     is_temporary_name,
 )
 from shutterbeam.ftp.models import RefusalReason
@@ -42,7 +42,7 @@ class Transfer:
 
     def start(self) -> RefusalReason | None:
         """Return the reason to refuse the file before its first byte, if there is one."""
-        if is_raw_or_video_name(self.file_name):
+        if is_discarded_name(self.file_name):
             return None
         # Without the database the balance is unknown, and the spool keeps the file.
         with suppress(*OUTAGE_ERRORS):

@@ -1,3 +1,4 @@
+import ftplib
 import os
 from pathlib import Path
 
@@ -5,6 +6,7 @@ import pytest
 from botocore.exceptions import EndpointConnectionError
 
 from dev.processes import find_free_ports, is_port_open
+from shutterbeam.core.database import create_database_engine
 from shutterbeam.ftp.intake import drain_spool
 from shutterbeam.ftp.spool import Spool
 from tests.support.ftp import TIMEOUT_SECONDS, start_transfer, store_file
@@ -16,6 +18,13 @@ def stop_storage(monkeypatch):
         raise EndpointConnectionError(endpoint_url="storage")
 
     return lambda: monkeypatch.setattr("shutterbeam.photos.ingest.write_object", fail_write)
+
+
+@pytest.fixture
+def stop_database(monkeypatch):
+    [closed_port] = find_free_ports(1)
+    engine = create_database_engine(f"postgresql://127.0.0.1:{closed_port}/shutterbeam")
+    return lambda: monkeypatch.setattr("shutterbeam.core.database.get_engine", lambda: engine)
 
 
 @pytest.fixture
@@ -44,6 +53,36 @@ def test_file_survives_a_storage_outage(ftp_event, camera, spool, stop_storage, 
 
     assert ftp_event.list_file_names() == ["DSC_0001.JPG"]
     assert spool.list_entries() == []
+
+
+def test_file_survives_a_database_outage(ftp_event, camera, spool, stop_database, monkeypatch):
+    stop_database()
+    assert store_file(camera).startswith("226")
+
+    monkeypatch.undo()
+    drain_spool(spool)
+
+    assert ftp_event.list_file_names() == ["DSC_0001.JPG"]
+    assert ftp_event.account.get_balance() == 99
+
+
+def test_rename_during_a_database_outage_is_kept(
+    ftp_event, camera, spool, stop_database, monkeypatch
+):
+    stop_database()
+    store_file(camera, "a81f.tmp")
+    camera.rename("a81f.tmp", "DSC_0001.JPG")
+
+    monkeypatch.undo()
+    drain_spool(spool)
+
+    assert ftp_event.list_file_names() == ["DSC_0001.JPG"]
+
+
+def test_login_during_a_database_outage_is_refused_temporarily(ftp_event, stop_database):
+    stop_database()
+    with pytest.raises(ftplib.error_temp, match=r"^421"):
+        ftp_event.connect()
 
 
 def test_spooled_file_of_a_deleted_event_is_removed(ftp_event, camera, spool, stop_storage):

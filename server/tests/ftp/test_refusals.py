@@ -75,6 +75,12 @@ def test_other_format_is_confirmed_and_discarded(ftp_event, camera, spool, file_
     assert ftp_event.list_refusals() == [("unsupported_format", 1, file_name)]
 
 
+def test_jpeg_sidecar_of_a_video_is_discarded(ftp_event, camera, spool):
+    assert store_file(camera, "MVI_0001.THM").startswith("226")
+
+    assert ftp_event.list_photos() == spool.list_entries() == []
+
+
 def test_video_past_the_size_limit_does_not_stall_the_queue(camera):
     assert store_file(camera, "C0001.MP4", bytes(MAX_FILE_BYTES + 1)).startswith("226")
 

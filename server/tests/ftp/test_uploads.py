@@ -7,6 +7,7 @@ import pytest
 
 from shutterbeam.ftp import intake
 from shutterbeam.ftp.handler import CameraHandler
+from tests.support.faces import ASTRONAUT
 from tests.support.ftp import start_transfer, store_file
 from tests.support.images import SAMPLE_PHOTO_DIRECTORY, create_jpeg
 
@@ -56,6 +57,20 @@ def test_photo_gets_the_events_preset_and_costs_one_credit(ftp_event, camera):
 
     assert [photo["presetId"] for photo in ftp_event.list_photos()] == [preset["id"]]
     assert ftp_event.account.get_balance() == 99
+
+
+def test_face_search_finds_an_uploaded_photo(ftp_event, camera, client):
+    ftp_event.account.update_event(ftp_event.event, faceSearchEnabled=True)
+    store_file(camera, data=ASTRONAUT)
+    [photo] = ftp_event.list_photos()
+
+    response = client.post(
+        f"{ftp_event.event['shareUrl']}/face-search",
+        data={"consent": "true"},
+        files={"selfie": ASTRONAUT},
+    )
+
+    assert [match["id"] for match in response.json()["matches"]] == [photo["id"]]
 
 
 def test_upload_sets_the_time_of_the_last_upload(ftp_event, camera):
