@@ -1,9 +1,12 @@
 """Renders a photo's `graded` and `thumbnail` renditions and publishes them."""
 
 import logging
+from collections.abc import Callable
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from shutterbeam.accounts.locking import lock_user
@@ -31,8 +34,25 @@ MAX_ATTEMPTS = 3
 RENDER_FAILED = "render_failed"
 
 
-def grade_next_photo(condition: ColumnElement[bool], lease_duration: timedelta) -> bool:
-    """Grade one photo that meets `condition` and needs it. Return whether there was one."""
+class RenderResult(BaseModel):
+    """What a task rendered under its lease."""
+
+    photo_id: UUID
+    event_id: UUID
+    owner_id: UUID
+    lease_token: UUID
+    prefix: str
+    render_request_count: int
+    is_from_original: bool
+    error_code: str | None
+
+
+def render_next_photo(
+    condition: ColumnElement[bool],
+    lease_duration: timedelta,
+    handle_result: Callable[[RenderResult], None],
+) -> bool:
+    """Render one photo that meets `condition` and needs it. Return whether there was one."""
     with create_session() as database:
         photo = claim_photo(database, condition, lease_duration)
         if photo is None:
@@ -43,7 +63,7 @@ def grade_next_photo(condition: ColumnElement[bool], lease_duration: timedelta) 
         error_code = (
             RENDER_FAILED if photo.attempts > MAX_ATTEMPTS else write_renditions(photo, watermark)
         )
-        finish_render(photo, error_code)
+        handle_result(describe_render(photo, error_code))
     except OUTAGE_ERRORS:
         release_after_outage(photo)
         raise
@@ -53,6 +73,19 @@ def grade_next_photo(condition: ColumnElement[bool], lease_duration: timedelta) 
 def get_render_prefix(claimed: Photo) -> str:
     """Each lease writes under its own prefix, so a published rendition is never overwritten."""
     return f"{claimed.storage_prefix}{claimed.lease_token}/"
+
+
+def describe_render(claimed: Photo, error_code: str | None) -> RenderResult:
+    return RenderResult(
+        photo_id=claimed.id,
+        event_id=claimed.event_id,
+        owner_id=claimed.owner_id,
+        lease_token=claimed.lease_token,
+        prefix=get_render_prefix(claimed),
+        render_request_count=claimed.render_request_count,
+        is_from_original=claimed.original_key is not None,
+        error_code=error_code,
+    )
 
 
 def write_renditions(claimed: Photo, stored_watermark: StoredWatermark | None) -> str | None:
@@ -75,22 +108,21 @@ def write_renditions(claimed: Photo, stored_watermark: StoredWatermark | None) -
     return None
 
 
-def finish_render(claimed: Photo, error_code: str | None) -> None:
+def finish_render(result: RenderResult) -> None:
     """Commit the result, unless the photo was deleted or another task took over its lease."""
     with create_session() as database:
-        locked = lock_leased_photo(database, claimed)
+        locked = lock_leased_photo(database, result)
         if locked is None:
-            schedule_deletion(database, get_render_prefix(claimed))
-            database.commit()
+            discard_render(database, result)
             return
         user, event, photo = locked
         is_first_render = photo.status == PhotoStatus.PROCESSING
-        photo.error = error_code
-        photo.needs_render = photo.render_request_count != claimed.render_request_count
+        photo.error = result.error_code
+        photo.needs_render = photo.render_request_count != result.render_request_count
         photo.lease_token = None
         photo.lease_expires_at = get_current_time()
-        if error_code is None:
-            publish_renditions(database, photo, claimed)
+        if result.error_code is None:
+            publish_renditions(database, photo, result)
             if is_first_render:
                 photo.status = PhotoStatus.READY
                 photo.ready_at = get_current_time()
@@ -111,23 +143,33 @@ def finish_render(claimed: Photo, error_code: str | None) -> None:
             enqueue_regrade(event.id)
 
 
-def lock_leased_photo(database: Session, claimed: Photo) -> tuple[User, Event, Photo] | None:
+def lock_leased_photo(database: Session, result: RenderResult) -> tuple[User, Event, Photo] | None:
     try:
-        user = lock_user(database, claimed.owner_id)
-        event = lock_event(database, claimed.event_id)
+        user = lock_user(database, result.owner_id)
+        event = lock_event(database, result.event_id)
     except ApiError:
         return None
-    photo = database.get(Photo, claimed.id, with_for_update={"key_share": True})
-    if photo is None or photo.lease_token != claimed.lease_token:
+    photo = database.get(Photo, result.photo_id, with_for_update={"key_share": True})
+    if photo is None or photo.lease_token != result.lease_token:
         return None
     return user, event, photo
 
 
-def publish_renditions(database: Session, photo: Photo, claimed: Photo) -> None:
+def discard_render(database: Session, result: RenderResult) -> None:
+    """Delete the result's files, unless an earlier delivery of the same task published them."""
+    published_prefix = database.scalar(
+        select(Photo.rendition_prefix).where(Photo.id == result.photo_id)
+    )
+    if published_prefix != result.prefix:
+        schedule_deletion(database, result.prefix)
+    database.commit()
+
+
+def publish_renditions(database: Session, photo: Photo, result: RenderResult) -> None:
     if photo.rendition_prefix:
         schedule_deletion(database, photo.rendition_prefix)
-    photo.rendition_prefix = get_render_prefix(claimed)
+    photo.rendition_prefix = result.prefix
     photo.version += 1
-    if claimed.original_key and photo.proxy_key:
+    if result.is_from_original and photo.proxy_key:
         schedule_deletion(database, photo.proxy_key)
         photo.proxy_key = None

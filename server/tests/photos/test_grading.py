@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from unittest.mock import Mock
 
@@ -9,10 +10,11 @@ from shutterbeam.core.database import get_current_time
 from shutterbeam.core.redis_client import get_redis
 from shutterbeam.core.storage import write_object
 from shutterbeam.core.tasks import BULK_QUEUE, FACES_QUEUE, LIVE_QUEUE
+from shutterbeam.events.service import lock_event
 from shutterbeam.imaging import CorruptImageError
 from shutterbeam.photos import grading, orphans, renditions
 from shutterbeam.photos.models import Photo
-from shutterbeam.photos.tasks import grade_photo, render_on_demand
+from shutterbeam.photos.tasks import grade_photo, regrade_next_photo, render_on_demand
 from tests.support.images import create_jpeg, open_image
 from tests.support.storage import list_event_keys
 
@@ -150,6 +152,27 @@ def test_face_indexing_does_not_wait_on_the_live_queue(account, run_tasks):
     get_redis().delete(LIVE_QUEUE)
     grade_photo(photo["id"])
     assert (get_redis().llen(LIVE_QUEUE), get_redis().llen(FACES_QUEUE)) == (0, 1)
+
+
+def test_low_priority_regrade_does_not_lock_the_event(account, event, database, run_tasks):
+    photo = account.add_photo(event)
+    account.post(f"/events/{event['id']}/reapply")
+    lock_event(database, event["id"])
+    with ThreadPoolExecutor() as executor, database:
+        executor.submit(regrade_next_photo, event["id"]).result(timeout=30)
+    run_tasks()
+    assert account.get_photo(photo)["version"] == 2
+
+
+def test_repeated_publication_keeps_the_renditions(account, event, run_tasks):
+    photo = account.add_photo(event)
+    account.post(f"/events/{event['id']}/reapply")
+    results = []
+    grading.render_next_photo(Photo.id == photo["id"], timedelta(minutes=1), results.append)
+    for _ in range(2):
+        grading.finish_render(results[0])
+    run_tasks("core.delete_pending_objects")
+    assert account.get(f"/photos/{photo['id']}/thumbnail").status_code == 200
 
 
 def test_repeated_regrade_requests_leave_one_waiting_task(account, event):
