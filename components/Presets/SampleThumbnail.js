@@ -1,10 +1,8 @@
-import {Image} from 'expo-image';
 import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {colors, durations} from '../../constants/theme';
 import {useApi} from '../../tools/api/ApiProvider';
 import {useSample} from '../../tools/api/presets';
+import {RemoteImage} from '../common';
 
 /** The server's rendering of the sample at `path`, cached per `version`. */
 const SampleThumbnail = ({path, version = '', style}) => {
@@ -19,19 +17,7 @@ const SampleThumbnail = ({path, version = '', style}) => {
     return {uri, cacheKey: uri, headers: api.getHeaders()};
   }, [api, path, sample, version]);
 
-  return (
-    <Image
-      aria-hidden
-      source={source}
-      cachePolicy="memory-disk"
-      transition={durations.short}
-      style={[styles.image, style]}
-    />
-  );
+  return <RemoteImage aria-hidden source={source} style={style} />;
 };
-
-const styles = StyleSheet.create({
-  image: {backgroundColor: colors.surfaceRaised},
-});
 
 export default SampleThumbnail;

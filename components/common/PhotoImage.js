@@ -1,16 +1,14 @@
-import {Image} from 'expo-image';
 import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {colors, durations} from '../../constants/theme';
 import {useApi} from '../../tools/api/ApiProvider';
 import {getPhotoSource} from '../../tools/api/photoSource';
+import RemoteImage from './RemoteImage';
 
 /**
  * A cached rendition of a server photo; `photo` needs `id` and `version`. Other
  * props go to expo-image.
  */
-const PhotoImage = ({photo, rendition = 'thumbnail', style, ...props}) => {
+const PhotoImage = ({photo, rendition = 'thumbnail', ...props}) => {
   const api = useApi();
   const {id, version} = photo;
   const source = useMemo(
@@ -18,21 +16,7 @@ const PhotoImage = ({photo, rendition = 'thumbnail', style, ...props}) => {
     [api, id, version, rendition],
   );
 
-  return (
-    <Image
-      source={source}
-      recyclingKey={id}
-      cachePolicy="memory-disk"
-      contentFit="cover"
-      transition={durations.short}
-      style={[styles.image, style]}
-      {...props}
-    />
-  );
+  return <RemoteImage source={source} recyclingKey={id} {...props} />;
 };
-
-const styles = StyleSheet.create({
-  image: {backgroundColor: colors.surfaceRaised},
-});
 
 export default PhotoImage;

@@ -23,6 +23,7 @@ export {default as Pill} from './Pill';
 export {default as ProgressBar} from './ProgressBar';
 export {default as PullToRefresh} from './PullToRefresh';
 export {default as QueryState} from './QueryState';
+export {default as RemoteImage} from './RemoteImage';
 export {default as Row} from './Row';
 export {default as Screen} from './Screen';
 export {default as SectionLabel} from './SectionLabel';

@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Image} from 'expo-image';
 
 import {createAccount, createClient, createJpeg} from '../support/api';
 import {openPhoto, renderEventDetail} from '../support/eventDetail';
@@ -34,6 +35,19 @@ describe('the gallery', () => {
     await uploadPhoto('A.JPG');
 
     expect(await findTile('A.JPG')).toBeOnTheScreen();
+  });
+
+  it('loads a failed thumbnail again when the network returns', async () => {
+    const photo = await uploadPhoto('A.JPG');
+    const {setOnline} = await renderGallery();
+    const thumbnail = (await findTile('A.JPG')).findByType(Image);
+    await setOnline(false);
+    await act(async () => thumbnail.props.onError());
+    expect(thumbnail.props.source).toBeNull();
+
+    await setOnline(true);
+
+    expect(thumbnail.props.source.uri).toContain(photo.id);
   });
 
   it('leads to Connect camera while it is empty', async () => {
