@@ -5,14 +5,17 @@ import {spacing} from '../../constants/theme';
 import {useCreateFtpCredential} from '../../tools/api/ftp';
 import {Button, EmptyState, ErrorBanner} from '../common';
 
-const CreateLogin = ({eventId}) => {
+/** `hasErrorBanner` is true while the screen already shows a failed refresh. */
+const CreateLogin = ({eventId, hasErrorBanner}) => {
   const {t} = useTranslation('ftp');
   const creation = useCreateFtpCredential(eventId);
   const createLogin = () => creation.mutate();
 
   return (
     <>
-      <ErrorBanner error={creation.error} onRetry={createLogin} />
+      {!hasErrorBanner && (
+        <ErrorBanner error={creation.error} onRetry={createLogin} />
+      )}
       <EmptyState
         icon="server-outline"
         title={t('create.title')}

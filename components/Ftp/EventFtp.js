@@ -22,7 +22,10 @@ const EventFtp = ({eventId}) => {
             {credential ? (
               <LoginDetails credential={credential} />
             ) : (
-              <CreateLogin eventId={eventId} />
+              <CreateLogin
+                eventId={eventId}
+                hasErrorBanner={Boolean(query.error)}
+              />
             )}
           </Content>
         )}
