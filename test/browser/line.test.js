@@ -40,7 +40,7 @@ beforeEach(async () => {
 it('offers LINE again after a cancelled login', async () => {
   await getButton(page, 'Cancel').click();
 
-  await page.getByText('Cancelled. Nothing was changed.').waitFor();
+  await page.getByText('Canceled. Nothing was changed.').waitFor();
   expect(await getStartLink().isVisible()).toBe(true);
 });
 

@@ -79,7 +79,7 @@ describe('slideshow setup', () => {
 
     await press('Custom accent', 'radio');
     await fillIn('Hex code', ' c8a24b');
-    await press('Use this colour');
+    await press('Use this color');
 
     await waitForSavedSettings({accentColor: '#C8A24B'});
   });
@@ -89,7 +89,7 @@ describe('slideshow setup', () => {
 
     await press('Custom background', 'radio');
     await fillIn('Hex code', 'teal');
-    await press('Use this colour');
+    await press('Use this color');
 
     expect(await screen.findByText(/Enter six characters/)).toBeOnTheScreen();
   });
