@@ -36,23 +36,32 @@ services:
     ports:
       - 127.0.0.1:8000:8000
 
+  # Without --without-mingle, a worker can exit when Redis restarts.
   live-worker:
     <<: *process
-    command: celery --app shutterbeam.worker worker --queues live
+    command: >
+      celery --app shutterbeam.worker worker --queues live
+      --without-gossip --without-heartbeat --without-mingle
 
   faces-worker:
     <<: *process
-    command: celery --app shutterbeam.worker worker --queues faces --concurrency 2
+    command: >
+      celery --app shutterbeam.worker worker --queues faces --concurrency 2
+      --without-gossip --without-heartbeat --without-mingle
     cpu_shares: 512
 
   bulk-worker:
     <<: *process
-    command: celery --app shutterbeam.worker worker --queues bulk --concurrency 2
+    command: >
+      celery --app shutterbeam.worker worker --queues bulk --concurrency 2
+      --without-gossip --without-heartbeat --without-mingle
     cpu_shares: 64
 
   delivery-worker:
     <<: *process
-    command: celery --app shutterbeam.worker worker --queues delivery --pool threads --concurrency 8
+    command: >
+      celery --app shutterbeam.worker worker --queues delivery --pool threads --concurrency 8
+      --without-gossip --without-heartbeat --without-mingle
 
   beat:
     <<: *process

@@ -24,6 +24,8 @@ BUCKET = "shutterbeam"
 STORAGE_USER = "development"
 STORAGE_PASSWORD = "development-only"
 SERVICE_NAMES = ["redis", "storage", "stand_ins"]
+# Workers need no contact with each other, and mingle crashes one that loses Redis during it.
+WORKER_OPTIONS = ("--without-gossip", "--without-heartbeat", "--without-mingle")
 
 
 @dataclass(frozen=True)
@@ -104,7 +106,7 @@ class Stack:
 
     def create_commands(self) -> dict[str, list[str]]:
         celery = [sys.executable, "-m", "celery", "--quiet", "--app", "shutterbeam.worker"]
-        worker = [*celery, "worker", "--without-gossip", "--without-mingle", "--without-heartbeat"]
+        worker = [*celery, "worker", *WORKER_OPTIONS]
         return {
             "redis": [
                 *(str(BIN_DIRECTORY / "redis-server"), "--bind", LOOPBACK),

@@ -10,7 +10,7 @@ from secrets import token_hex
 import httpx
 
 from dev.processes import SERVER_DIRECTORY, ProcessSet, find_free_ports, is_port_open
-from dev.stack import LOOPBACK
+from dev.stack import LOOPBACK, WORKER_OPTIONS
 
 TIMEOUT_SECONDS = 30
 SERVICE_SETTING_NAMES = (
@@ -18,7 +18,10 @@ SERVICE_SETTING_NAMES = (
     *("S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"),
 )
 API_ARGUMENTS = ("uvicorn", "--factory", "shutterbeam.main:create_app")
-WORKER_ARGUMENTS = ("celery", "--app", "shutterbeam.worker", "worker", "--concurrency", "1")
+WORKER_ARGUMENTS = (
+    *("celery", "--app", "shutterbeam.worker", "worker"),
+    *(*WORKER_OPTIONS, "--concurrency", "1"),
+)
 
 
 class Deployment:
