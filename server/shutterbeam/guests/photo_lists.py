@@ -9,18 +9,18 @@ from shutterbeam.core.pagination import PageRequest, fetch_page
 from shutterbeam.events.models import DownloadSize
 from shutterbeam.faces.links import create_my_photos_url
 from shutterbeam.faces.models import GuestFace
-from shutterbeam.faces.service import list_candidate_photos, select_matched_photos
+from shutterbeam.faces.results import list_candidate_photos, select_matched_photos
 from shutterbeam.guests.access import Access, get_event_path, select_accessible_photos
-from shutterbeam.guests.schemas import GuestPhoto, GuestPhotoPage, MyPhotos
+from shutterbeam.guests.schemas import GuestPhoto, GuestPhotoPage, MyPhotos, SlideshowPhoto
 from shutterbeam.line.links import describe_link
 from shutterbeam.photos.models import Photo
 
 
-def get_photo_path(access: Access, photo: Photo) -> str:
+def get_photo_path(access: Access, photo: Photo | SlideshowPhoto) -> str:
     return f"{get_event_path(access.event.share_slug)}/photos/{photo.id}"
 
 
-def create_image_url(access: Access, photo: Photo, image_name: str) -> str:
+def create_image_url(access: Access, photo: Photo | SlideshowPhoto, image_name: str) -> str:
     """The version makes a regraded photo a new URL, so browsers can cache each one."""
     url = f"{get_photo_path(access, photo)}/{image_name}?v={photo.version}"
     return f"{url}&token={access.slideshow_token}" if access.slideshow_token else url

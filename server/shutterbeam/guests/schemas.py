@@ -21,6 +21,13 @@ class GuestPhoto(Schema):
     download_url: str | None
 
 
+class SlideshowPhoto(Schema):
+    id: UUID
+    version: int
+    width: int
+    height: int
+
+
 class GuestPhotoPage(Page[GuestPhoto]):
     # The `since` from which the socket reports every change to this page.
     revision: int

@@ -1,29 +1,22 @@
 """What a slideshow displays, on a venue screen and in the owner's app."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy.orm import Session, load_only
+from sqlalchemy.orm import Session
 
 from shutterbeam.core.schemas import Schema
 from shutterbeam.core.translations import Language
 from shutterbeam.events.models import AccessMode, Event
-from shutterbeam.faces.service import SearchState, get_search_state
+from shutterbeam.faces.retention import SearchState, get_search_state
 from shutterbeam.guests.access import Access, get_event_path
 from shutterbeam.guests.live.queries import fetch_guest_changes
 from shutterbeam.guests.photo_lists import create_image_url
 from shutterbeam.guests.rendering import get_script_messages
+from shutterbeam.guests.schemas import SlideshowPhoto
 from shutterbeam.photos.models import Photo
 from shutterbeam.photos.visibility import select_guest_photos
 from shutterbeam.slideshows.schemas import SlideshowSettings
 from shutterbeam.slideshows.service import get_slideshow_settings
-
-
-class SlideshowPhoto(Schema):
-    id: UUID
-    version: int
-    width: int
-    height: int
 
 
 class SlideshowFeed(Schema):
@@ -60,10 +53,17 @@ class VenueData(Schema):
     photos: list[VenuePhoto]
 
 
-def list_visible_photos(database: Session, event: Event) -> Sequence[Photo]:
-    query = select_guest_photos(event.id).order_by(Photo.taken_at.desc(), Photo.id.desc())
-    columns = load_only(Photo.version, Photo.width, Photo.height)
-    return database.scalars(query.options(columns)).all()
+def list_visible_photos(database: Session, event: Event) -> list[SlideshowPhoto]:
+    """Read plain rows, because an event's thousands of Photo objects are slow to build."""
+    rows = database.execute(
+        select_guest_photos(event.id)
+        .with_only_columns(Photo.id, Photo.version, Photo.width, Photo.height)
+        .order_by(Photo.taken_at.desc(), Photo.id.desc())
+    )
+    return [
+        SlideshowPhoto(id=photo_id, version=version, width=width, height=height)
+        for photo_id, version, width, height in rows.all()
+    ]
 
 
 def fetch_feed(database: Session, event: Event, since: int | None) -> SlideshowFeed:
@@ -76,12 +76,7 @@ def fetch_feed(database: Session, event: Event, since: int | None) -> SlideshowF
             removed_ids=changes.removed_ids,
         )
     photos = list_visible_photos(database, event)
-    return SlideshowFeed(
-        revision=event.revision,
-        is_snapshot=True,
-        items=[SlideshowPhoto.model_validate(photo) for photo in photos],
-        removed_ids=[],
-    )
+    return SlideshowFeed(revision=event.revision, is_snapshot=True, items=photos, removed_ids=[])
 
 
 def describe_venue_settings(database: Session, event: Event) -> VenueSettings:
