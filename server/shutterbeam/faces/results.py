@@ -24,11 +24,6 @@ IS_MATCH = or_(
 )
 
 
-def select_event_matches(event: Event) -> Select[Photo]:
-    """Select "My photos" of all guests, joined with FaceMatch for its guest_face_id."""
-    return select_stored_matches(event).where(IS_MATCH)
-
-
 def select_deliverable_matches(event: Event) -> Select[Photo]:
     """Select the photos that may be sent to guests, joined with FaceMatch for its guest_face_id."""
     return select_stored_matches(event).where(or_(IS_STRICT_MATCH, IS_CONFIRMED))
@@ -36,7 +31,7 @@ def select_deliverable_matches(event: Event) -> Select[Photo]:
 
 def select_matched_photos(event: Event, guest_face: GuestFace) -> Select[Photo]:
     """Select the guest's "My photos"."""
-    return select_event_matches(event).where(FaceMatch.guest_face_id == guest_face.id)
+    return select_stored_matches(event).where(FaceMatch.guest_face_id == guest_face.id, IS_MATCH)
 
 
 def select_candidate_photos(event: Event, guest_face: GuestFace) -> Select[Photo]:

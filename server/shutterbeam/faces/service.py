@@ -25,16 +25,10 @@ from shutterbeam.faces.matrix_cache import matrix_cache
 from shutterbeam.faces.models import FaceSearch, GuestFace, MatchDecision
 from shutterbeam.faces.results import (
     find_match,
-    list_candidate_photos,
-    select_candidate_photos,
-    select_deliverable_matches,
-    select_event_matches,
-    select_matched_photos,
 )
 from shutterbeam.faces.retention import (
     RETENTION_DAYS,
     SearchState,
-    get_deletion_time,
     get_search_state,
     is_search_open,
     lock_open_event,
@@ -46,26 +40,6 @@ from shutterbeam.imaging import (
     UnsupportedFormatError,
     inspect_image,
 )
-
-__all__ = [
-    "CONSENT_VERSION",
-    "MAX_SELFIE_BYTES",
-    "RETENTION_DAYS",
-    "SearchState",
-    "announce_matches",
-    "confirm_match",
-    "delete_guest_face",
-    "find_guest_face",
-    "get_deletion_time",
-    "get_search_state",
-    "list_candidate_photos",
-    "reject_match",
-    "search_faces",
-    "select_candidate_photos",
-    "select_deliverable_matches",
-    "select_event_matches",
-    "select_matched_photos",
-]
 
 # Change this whenever the consent wording on the guest pages changes.
 CONSENT_VERSION = "1"

@@ -13,7 +13,8 @@ from shutterbeam.core.settings import get_settings
 from shutterbeam.events.models import AccessMode, Event
 from shutterbeam.faces.links import read_guest_token
 from shutterbeam.faces.models import GuestFace
-from shutterbeam.faces.service import find_guest_face, select_matched_photos
+from shutterbeam.faces.results import select_matched_photos
+from shutterbeam.faces.service import find_guest_face
 from shutterbeam.guests.errors import (
     EventNotAvailableError,
     InvalidSlideshowTokenError,

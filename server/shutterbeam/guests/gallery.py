@@ -11,7 +11,7 @@ from shutterbeam.core.pagination import PageRequest
 from shutterbeam.core.settings import get_settings
 from shutterbeam.core.translations import Language
 from shutterbeam.events.models import AccessMode, DownloadSize, Event
-from shutterbeam.faces.service import (
+from shutterbeam.faces.retention import (
     RETENTION_DAYS,
     SearchState,
     get_deletion_time,

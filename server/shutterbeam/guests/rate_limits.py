@@ -24,6 +24,7 @@ class GuestLimit:
 
 
 ARCHIVE_LIMIT = GuestLimit("archive", "10/10 minutes", "1500/hour")
+LINE_LOGIN_LIMIT = GuestLimit("line_login", "20/10 minutes", "2500/10 minutes")
 PIN_LIMIT = GuestLimit("pin", "10/10 minutes", "1500/6 hours")
 REMOVAL_LIMIT = GuestLimit("removal", "10/hour", "500/hour")
 SEARCH_LIMIT = GuestLimit("search", "10/10 minutes", "2500/10 minutes")

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 
 from shutterbeam.core.database import get_current_time
 from shutterbeam.events.models import Event
-from shutterbeam.faces.service import get_search_state
+from shutterbeam.faces.retention import get_search_state
 from shutterbeam.guests.access import Access
 from shutterbeam.guests.photo_lists import create_image_url
 from shutterbeam.guests.schemas import CoverUrls, SummaryMessage, TimelineHour

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from shutterbeam.events.errors import EventNotFoundError
 from shutterbeam.events.models import Event
 from shutterbeam.faces.models import FaceMatch, GuestFace
-from shutterbeam.faces.service import select_deliverable_matches
+from shutterbeam.faces.results import select_deliverable_matches
 from shutterbeam.line.availability import is_delivery_on
 from shutterbeam.line.models import LineAccount, LineSend
 from shutterbeam.photos.models import Photo

@@ -4,7 +4,7 @@ import pytest
 import time_machine
 
 from shutterbeam.events.models import Event
-from shutterbeam.faces import indexing, service, tasks
+from shutterbeam.faces import indexing, retention, service, tasks
 from shutterbeam.faces.errors import FaceSearchEndedError
 from shutterbeam.faces.models import FaceMatch, FaceSearch, GuestFace, PhotoFace
 from tests.support.faces import ASTRONAUT, SELFIE
@@ -21,14 +21,14 @@ def count_face_data(face_event):
 
 
 def travel_to_deletion_time(face_event, offset=timedelta()):
-    deletion_time = service.get_deletion_time(face_event.load_event())
+    deletion_time = retention.get_deletion_time(face_event.load_event())
     return time_machine.travel((deletion_time + offset).astimezone(UTC), tick=False)
 
 
 def test_deletion_time_is_30_days_after_the_event_in_its_time_zone():
     event = Event(date=date(2030, 1, 1), time_zone="Asia/Bangkok")
 
-    assert service.get_deletion_time(event) == datetime(2030, 1, 30, 17, tzinfo=UTC)
+    assert retention.get_deletion_time(event) == datetime(2030, 1, 30, 17, tzinfo=UTC)
 
 
 def test_guest_deletes_their_face_and_matches_at_once(face_event, guest_face, database):

@@ -7,7 +7,7 @@ import numpy as np
 from sqlalchemy import delete, func, select
 
 from shutterbeam.events.models import Event
-from shutterbeam.faces import indexing, service
+from shutterbeam.faces import indexing, results, service
 from shutterbeam.faces.engine.embedding import EMBEDDING_LENGTH
 from shutterbeam.faces.models import FaceIndexJob
 from tests.support.images import SAMPLE_PHOTO_DIRECTORY
@@ -82,14 +82,14 @@ class FaceEvent:
         service.reject_match(self.database, self.load_event(), guest_face, UUID(photo_id))
 
     def list_matches(self, guest_face):
-        return self.list_photo_ids(service.select_matched_photos(self.load_event(), guest_face))
+        return self.list_photo_ids(results.select_matched_photos(self.load_event(), guest_face))
 
     def list_candidates(self, guest_face):
-        photos = service.list_candidate_photos(self.database, self.load_event(), guest_face)
+        photos = results.list_candidate_photos(self.database, self.load_event(), guest_face)
         return [str(photo.id) for photo in photos]
 
     def list_deliverable(self):
-        return self.list_photo_ids(service.select_deliverable_matches(self.load_event()))
+        return self.list_photo_ids(results.select_deliverable_matches(self.load_event()))
 
     def list_photo_ids(self, query):
         photos = sorted(self.database.scalars(query), key=lambda photo: photo.file_name)

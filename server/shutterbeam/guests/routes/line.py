@@ -14,7 +14,7 @@ from shutterbeam.guests.cookies import GUEST_FACE_COOKIE, set_cookie
 from shutterbeam.guests.dependencies import GuestAccess, GuestCredentials, OwnFace, SharedEvent
 from shutterbeam.guests.errors import EventNotAvailableError
 from shutterbeam.guests.gallery import create_event_context
-from shutterbeam.guests.rate_limits import CurrentVisitor, GuestLimit
+from shutterbeam.guests.rate_limits import LINE_LOGIN_LIMIT, CurrentVisitor
 from shutterbeam.guests.rendering import choose_language, render_page
 from shutterbeam.guests.routes.route_classes import GuestRoute, PageRoute
 from shutterbeam.line import links, logins
@@ -23,7 +23,6 @@ from shutterbeam.line.login_client import CALLBACK_PATH, create_authorization_ur
 from shutterbeam.line.logins import LoginOutcome
 
 STATE_COOKIE = "line_state"
-LOGIN_LIMIT = GuestLimit("line_login", "20/10 minutes", "2500/10 minutes")
 
 
 class CallbackRoute(GuestRoute):
@@ -56,7 +55,7 @@ def start_line_login(
     database: Database,
     retry: str | None = None,
 ) -> Response:
-    visitor.enforce_limit(LOGIN_LIMIT, access.event)
+    visitor.enforce_limit(LINE_LOGIN_LIMIT, access.event)
     try:
         login = logins.start_login(database, access.event, guest_face, choose_language(request))
     except LineUnavailableError:

@@ -12,7 +12,8 @@ from shutterbeam.core.errors import ApiError, RateLimitedError
 from shutterbeam.events.models import Event
 from shutterbeam.events.schemas import normalize_pin
 from shutterbeam.faces.links import create_guest_token, read_guest_token
-from shutterbeam.faces.service import RETENTION_DAYS, find_guest_face
+from shutterbeam.faces.retention import RETENTION_DAYS
+from shutterbeam.faces.service import find_guest_face
 from shutterbeam.guests.access import (
     are_secrets_equal,
     authorize,
