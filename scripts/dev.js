@@ -34,6 +34,8 @@ const startExpo = apiUrl => {
         stdio: 'inherit',
         env: {
           ...process.env,
+          // Nothing here needs Expo's online services.
+          EXPO_OFFLINE: '1',
           EXPO_PUBLIC_API_URL: apiUrl,
           REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
         },
