@@ -8,7 +8,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from fastapi import Depends
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, func, make_url, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
@@ -77,6 +77,11 @@ def get_engine() -> Engine:
 def create_session() -> Session:
     """Return a session, which holds a connection only from its first query to its commit."""
     return Session(get_engine(), expire_on_commit=False)
+
+
+def acquire_named_lock(database: Session, name: str) -> None:
+    """Wait for the advisory lock `name`, and hold it until the transaction ends."""
+    database.execute(select(func.pg_advisory_xact_lock(func.hashtext(name))))
 
 
 def provide_session() -> Iterator[Session]:

@@ -1,5 +1,6 @@
 """URL-safe tokens that the server signs with SECRET_KEY. Their payload is not encrypted."""
 
+import hmac
 from datetime import timedelta
 from typing import Any
 
@@ -23,3 +24,9 @@ def verify_token(purpose: str, token: str, max_age: timedelta | None = None) -> 
         return create_serializer(purpose).loads(token, max_age=max_age_seconds)
     except BadData:
         return None
+
+
+def compute_keyed_hash(message: str) -> str:
+    """Return an HMAC of `message` in hexadecimal, which only this server can compute."""
+    secret_key = get_settings().secret_key.get_secret_value()
+    return hmac.digest(secret_key.encode(), message.encode(), "sha256").hex()

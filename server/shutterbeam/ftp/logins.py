@@ -1,6 +1,5 @@
 """Checks a camera's username and password, and whether they are still valid later."""
 
-import hmac
 from collections.abc import Set
 from dataclasses import dataclass
 from uuid import UUID
@@ -11,7 +10,7 @@ from sqlalchemy import select
 from shutterbeam.accounts.passwords import verify_password
 from shutterbeam.core.database import create_session
 from shutterbeam.core.rate_limits import get_rate_limiter
-from shutterbeam.core.settings import get_settings
+from shutterbeam.core.signing import compute_keyed_hash
 from shutterbeam.events.models import Event
 from shutterbeam.ftp.models import FtpCredential
 
@@ -61,9 +60,7 @@ def check_password(credential: FtpCredential, password: str, client_address: str
 
 def create_limit_key(credential: FtpCredential, value: str) -> str:
     """Keeps `value` out of Redis. A regenerated password starts with new limits."""
-    secret = get_settings().secret_key.get_secret_value()
-    message = f"ftp:{credential.id}:{credential.password_version}:{value}"
-    return hmac.digest(secret.encode(), message.encode(), "sha256").hex()
+    return compute_keyed_hash(f"ftp:{credential.id}:{credential.password_version}:{value}")
 
 
 def find_revoked_logins(logins: Set[Login]) -> set[Login]:

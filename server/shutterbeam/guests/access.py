@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import Select, false, select
 from sqlalchemy.orm import Session
 
-from shutterbeam.core.settings import get_settings
+from shutterbeam.core.signing import compute_keyed_hash
 from shutterbeam.events.models import AccessMode, Event
 from shutterbeam.faces.links import read_guest_token
 from shutterbeam.faces.models import GuestFace
@@ -67,8 +67,7 @@ def are_secrets_equal(presented: str | None, expected: str | None) -> bool:
 
 def create_pin_proof(event: Event) -> str:
     """Return the cookie value that shows knowledge of the PIN until the PIN changes."""
-    secret_key = get_settings().secret_key.get_secret_value().encode()
-    return hmac.new(secret_key, f"pin:{event.id}:{event.pin}".encode(), "sha256").hexdigest()
+    return compute_keyed_hash(f"pin:{event.id}:{event.pin}")
 
 
 def find_event(database: Session, slug: str) -> Event | None:

@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, false, func, select, true
+from sqlalchemy import Select, false, select, true
 from sqlalchemy.orm import Session
 
+from shutterbeam.core.database import acquire_named_lock
 from shutterbeam.events.errors import EventNotFoundError
 from shutterbeam.events.models import Event
 from shutterbeam.faces.models import FaceMatch, GuestFace
@@ -19,9 +20,7 @@ def lock_recipient(database: Session, event_id: UUID, line_user_id: str) -> Even
 
     The event is locked only against deletion, so that deliveries never delay an upload.
     """
-    database.execute(
-        select(func.pg_advisory_xact_lock(func.hashtext(f"{event_id}:{line_user_id}")))
-    )
+    acquire_named_lock(database, f"line:{event_id}:{line_user_id}")
     event = database.get(
         Event, event_id, with_for_update={"read": True, "key_share": True}, populate_existing=True
     )

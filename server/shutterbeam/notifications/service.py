@@ -5,7 +5,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from shutterbeam.core.database import get_current_time
+from shutterbeam.core.database import acquire_named_lock, get_current_time
 from shutterbeam.core.schemas import Page
 from shutterbeam.events.models import Event
 from shutterbeam.notifications.models import Notification, NotificationKind
@@ -24,7 +24,7 @@ def record_notification(
     Call this after taking the transaction's row locks.
     """
     # Without this lock, a poll could pass a lower sequence_number that commits later.
-    database.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"notifications:{user_id}"))))
+    acquire_named_lock(database, f"notifications:{user_id}")
     now = get_current_time()
     database.execute(
         insert(Notification)
