@@ -59,9 +59,10 @@ services:
 
   delivery-worker:
     <<: *process
+    # Celery's thread pool idles for seconds whenever its prefetched tasks run out.
     command: >
       celery --app shutterbeam.worker worker --queues delivery --pool threads --concurrency 8
-      --without-gossip --without-heartbeat --without-mingle
+      --prefetch-multiplier 50 --without-gossip --without-heartbeat --without-mingle
 
   beat:
     <<: *process

@@ -127,6 +127,8 @@ class Stack:
             "delivery_worker": [
                 *worker,
                 *("--queues", "delivery", "--pool", "threads", "--concurrency", "8"),
+                # Celery's thread pool idles for seconds whenever its prefetched tasks run out.
+                *("--prefetch-multiplier", "50"),
             ],
             "beat": [*celery, "beat", "--schedule", str(self.data_directory / "beat-schedule")],
             "ftp": [sys.executable, "-m", "shutterbeam.ftp"],

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from shutterbeam.core.database import get_current_time
 from shutterbeam.core.live import publish_event_change
-from shutterbeam.core.tasks import enqueue_task
+from shutterbeam.core.tasks import DELIVERY_QUEUE, enqueue_task
 from shutterbeam.events.models import Event
 from shutterbeam.faces.engine import MODEL_NAME, embed_largest_face
 from shutterbeam.faces.engine.runtime import FloatArray, normalize_vector
@@ -133,7 +133,7 @@ def delete_guest_face(database: Session, guest_face: GuestFace) -> None:
 def announce_matches(event_id: UUID) -> None:
     """Tell open guest pages and LINE delivery about committed matches."""
     publish_event_change(event_id, "faces")
-    enqueue_task("line.deliver_matches", event_id)
+    enqueue_task("line.deliver_matches", event_id, queue=DELIVERY_QUEUE)
 
 
 def create_closed_error(event: Event) -> FaceSearchDisabledError | FaceSearchEndedError:

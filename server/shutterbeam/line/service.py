@@ -43,7 +43,7 @@ def update_settings(database: Session, event_id: UUID, settings: LineSettingsUpd
     database.add(options)
     database.commit()
     publish_event_change(event.id, "event")
-    enqueue_task("line.deliver_matches", event.id)
+    enqueue_task("line.deliver_matches", event.id, queue=DELIVERY_QUEUE)
     return event
 
 

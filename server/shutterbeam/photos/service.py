@@ -13,7 +13,7 @@ from shutterbeam.core.errors import ForbiddenError
 from shutterbeam.core.live import publish_event_change
 from shutterbeam.core.ownership import get_owned_record
 from shutterbeam.core.pagination import PageRequest, RecordPage, fetch_page
-from shutterbeam.core.tasks import enqueue_task
+from shutterbeam.core.tasks import DELIVERY_QUEUE, enqueue_task
 from shutterbeam.events.models import Event
 from shutterbeam.events.service import lock_event
 from shutterbeam.photos.changes import record_change
@@ -76,7 +76,7 @@ def update_photos(
     database.commit()
     publish_event_change(event.id, "photos")
     if event.line_enabled:
-        enqueue_task("line.deliver_matches", event.id)
+        enqueue_task("line.deliver_matches", event.id, queue=DELIVERY_QUEUE)
 
 
 def retry_photo(database: Session, photo: Photo) -> None:
