@@ -150,7 +150,7 @@ describe('PresetEditor', () => {
     await expectPreviewColor(DARK_GREY);
 
     await setOnline(false);
-    triggerAction('Exposure', 'reset');
+    triggerAction('Exposure', 'increment');
 
     await screen.findByText('Can’t reach Shutterbeam.');
     await expectPreviewColor(DARK_GREY);
