@@ -24,7 +24,9 @@ const captureSignIn = async ({openApp, capture, t}) => {
   await page.getByText(t('account:signIn.or'), {exact: true}).waitFor();
   await capture(page, 'sign-in');
 
-  await fillField(page, t('account:fields.email'), 'studio@example.com');
+  // Each size and language needs its own address, because reset mail is rate-limited.
+  const email = `studio.${account.user.id.slice(0, 4)}@example.com`;
+  await fillField(page, t('account:fields.email'), email);
   await fillField(page, t('account:fields.password'), 'wrong password');
   await pressButton(page, t('account:signIn.signIn'));
   await page.getByText(t('account:errors.invalid_credentials')).waitFor();
